@@ -1,0 +1,4 @@
+export * from './fields';
+export * from './parseInput';
+export * from './payloads';
+export * from './primitives';

@@ -1,0 +1,93 @@
+import { array, boolean, number, object, string, type ISchema, type ObjectShape } from 'yup';
+
+import { normalizeText } from '../contacts';
+
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const TIMESTAMP_PATTERN = /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+// PostgreSQL cannot store NUL or an unpaired surrogate.
+const UNSTORABLE_CHARACTER_PATTERN = /[\u0000-\u001f\u007f\ud800-\udfff]/u;
+
+/** Disables yup's type coercion. Its `strict()` would disable default values as well. */
+function keepInput(_cast: unknown, input: unknown): unknown {
+  return input;
+}
+
+/** Unlike yup's `string()`, it refuses other types instead of casting them. */
+export function createStringSchema(normalize: (text: string) => string | null) {
+  return string()
+    .typeError('${path} must be a string')
+    .transform((_cast, input: unknown) => (typeof input === 'string' ? normalize(input) : input));
+}
+
+/** Single-line text. Blank input becomes null, and the length counts code points. */
+export function createTextSchema(maxLength: number) {
+  return createStringSchema((text) => normalizeText(text) || null)
+    .test({
+      name: 'max-length',
+      message: `Use ${maxLength} characters or fewer.`,
+      test: (text) => !text || (text.length <= 2 * maxLength && [...text].length <= maxLength),
+    })
+    .test({
+      name: 'storable',
+      message: 'This text has a hidden character. Type it again.',
+      test: (text) => !text || !UNSTORABLE_CHARACTER_PATTERN.test(text),
+    });
+}
+
+export function createEnumSchema<const Value extends string>(values: readonly Value[]) {
+  return string().transform(keepInput).typeError('${path} must be a string').oneOf(values);
+}
+
+export function createIntegerSchema(min: number, max: number, message: string) {
+  return number()
+    .transform(keepInput)
+    .typeError(message)
+    .test({
+      name: 'integer-range',
+      message,
+      skipAbsent: true,
+      test: (value = NaN) => Number.isInteger(value) && value >= min && value <= max,
+    });
+}
+
+/** Unknown keys are dropped before yup reads them: it throws on keys such as "constructor". */
+export function createObjectSchema<Shape extends ObjectShape>(shape: Shape) {
+  return object(shape)
+    .typeError('${path} must be an object')
+    .transform((input: unknown) =>
+      typeof input === 'object' && input !== null && !Array.isArray(input)
+        ? Object.fromEntries(Object.entries(input).filter(([key]) => Object.hasOwn(shape, key)))
+        : input,
+    );
+}
+
+/** An oversized array is cut to `maxLength + 1` items, so it is refused without a full scan. */
+export function createArraySchema<Item>(item: ISchema<Item>, maxLength: number, message: string) {
+  return array(item)
+    .typeError('${path} must be an array')
+    .transform((input: unknown) => (Array.isArray(input) ? input.slice(0, maxLength + 1) : input))
+    .max(maxLength, message);
+}
+
+function isTimestamp(text: string): boolean {
+  if (!TIMESTAMP_PATTERN.test(text) || Number.isNaN(Date.parse(text))) return false;
+  // Date.parse rolls a day such as February 30 over into the next month.
+  const dateText = text.slice(0, 10);
+  return new Date(dateText).toISOString().startsWith(dateText);
+}
+
+export const booleanSchema = boolean().transform(keepInput).typeError('${path} must be a boolean');
+
+export const uuidSchema = createStringSchema((text) => text.toLowerCase()).matches(
+  UUID_PATTERN,
+  '${path} must be a UUID',
+);
+
+export const timestampSchema = createStringSchema((text) =>
+  isTimestamp(text) ? new Date(text).toISOString() : text,
+).test({
+  name: 'timestamp',
+  message: '${path} must be an ISO 8601 timestamp with a UTC offset',
+  skipAbsent: true,
+  test: (text = '') => isTimestamp(text),
+});

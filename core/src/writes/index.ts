@@ -1,0 +1,5 @@
+export * from './parseSessionPayload';
+export * from './parseWriteOperation';
+export * from './partnerRules';
+export * from './RefusalError';
+export * from './toSessionPayload';

@@ -1,0 +1,5 @@
+export interface Notifier {
+  register: () => Promise<void>;
+  /** Returns the function that unsubscribes `handler`. */
+  onMessage: (handler: () => void) => () => void;
+}

@@ -1,0 +1,8 @@
+/** Durable string storage. Only a single `setItem` call may be assumed atomic. */
+export interface KeyValueStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+  /** Resolves with the values in the order of `keys`, and null for a missing key. */
+  getItems: (keys: readonly string[]) => Promise<(string | null)[]>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItems: (keys: readonly string[]) => Promise<void>;
+}
