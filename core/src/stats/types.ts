@@ -1,3 +1,5 @@
+import type { ScoredMatch } from '../roundRobin/scores';
+import type { ZonedTime } from '../time';
 import type { Partner, PersonAlias, Session, SessionPlayer, User } from '../wire/records';
 
 export interface SetRecord {
@@ -7,7 +9,10 @@ export interface SetRecord {
 
 /** One human as the viewer knows them, whoever logged the session. */
 export interface Person {
-  /** The account id of a linked player, else a partner id after aliases, else the player row id. */
+  /**
+   * The account id of a linked player, else a partner id after aliases, else the player row id.
+   * A former partner is keyed by partner id, linked or not.
+   */
   key: string;
   name: string;
   userId: string | null;
@@ -21,16 +26,60 @@ export interface Person {
 export interface PeopleDirectory {
   resolvePlayer: (session: Session, player: SessionPlayer) => Person;
   resolvePartner: (partner: Partner) => Person;
+  /** Finds the viewer or one of their partners by account id, partner id or aliased partner id. */
+  findKnownPerson: (id: string) => Person | undefined;
+}
+
+/** The viewer's result in one scored match, or in the sets entered for a casual session. */
+export interface SetCredit extends SetRecord {
+  /** Null for a casual session. */
+  match: ScoredMatch | null;
+  teammates: readonly Person[];
+  opponents: readonly Person[];
 }
 
 export interface HistoryEntry {
   session: Session;
+  start: ZonedTime;
+  monthIndex: number;
+  /** The `getNameKey` of the court's name. */
+  courtKey: string | null;
   /** Everyone in the session except the viewer, each once. */
   people: readonly Person[];
+  /** In playing order. */
+  credits: readonly SetCredit[];
   /** The viewer's sets in this entry, or null for "not entered". */
   sets: SetRecord | null;
   /** True when another visible entry describes the same outing. */
   isCountedOnce: boolean;
+}
+
+/** The entries that count as one session. Most outings have a single entry. */
+export interface Outing {
+  /** Newest first. */
+  entries: readonly HistoryEntry[];
+  /** The entry that started first. It gives the outing its start, day and month. */
+  firstEntry: HistoryEntry;
+  durationMin: number;
+  people: readonly Person[];
+  /** In playing order. */
+  credits: readonly SetCredit[];
+  sets: SetRecord | null;
+}
+
+export interface SessionTotals {
+  sessionCount: number;
+  /** Null when no session has sets. */
+  sets: SetRecord | null;
+}
+
+export interface MonthTotals extends SessionTotals {
+  monthIndex: number;
+}
+
+export interface HistoryMonth extends MonthTotals {
+  /** Newest first. */
+  entries: readonly HistoryEntry[];
 }
 
 export interface PlayHistoryInput {
@@ -41,9 +90,15 @@ export interface PlayHistoryInput {
   endedSessions: readonly Session[];
 }
 
-/** The single computation behind Home, History, Stats and Person. */
+/** The single computation behind Home, History, Stats and Person. Every list is newest first. */
 export interface PlayHistory {
+  input: PlayHistoryInput;
   directory: PeopleDirectory;
-  /** Visible entries, newest first. */
+  /** Visible entries. */
   entries: readonly HistoryEntry[];
+  /** Entries hidden one by one, except those whose creator is hidden as well. */
+  hiddenEntries: readonly HistoryEntry[];
+  outings: readonly Outing[];
+  /** The months that have a visible entry. */
+  months: readonly HistoryMonth[];
 }
