@@ -7,6 +7,7 @@ import { MINUTE_MS } from '../time';
 import type { RoundRobin } from '../wire/records';
 import type { SessionPayload } from '../wire/sync';
 import { createInvalidInputError } from './RefusalError';
+import { hasDuplicates } from './sessionRules';
 
 const EARLIEST_START_YEAR = 1970;
 
@@ -18,11 +19,6 @@ export function getStartTimeError(startEpochMs: number, nowMs: number): string |
     return `The start can’t be before ${EARLIEST_START_YEAR}.`;
   }
   return null;
-}
-
-function hasDuplicates(ids: readonly (string | null)[]): boolean {
-  const presentIds = ids.filter((id) => id !== null);
-  return new Set(presentIds).size < presentIds.length;
 }
 
 function assertValidPlayers({ players }: SessionPayload): void {

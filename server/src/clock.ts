@@ -1,0 +1,5 @@
+export interface ServerClock {
+  getNowMs: () => number;
+}
+
+export const systemClock: ServerClock = { getNowMs: () => Date.now() };

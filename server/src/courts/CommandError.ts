@@ -1,0 +1,4 @@
+/** A failure that the operator can correct. The command prints its message without a stack trace. */
+export class CommandError extends Error {
+  override name = 'CommandError';
+}

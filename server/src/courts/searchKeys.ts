@@ -1,0 +1,76 @@
+/**
+ * Derives the indexed search columns of a court, and the matching keys of a query. The keys are
+ * stored, so a change to this file needs a migration that recomputes them.
+ */
+
+const MAX_WORD_LENGTH = 24;
+const MIN_TYPO_WORD_LENGTH = 4;
+
+/** Accented letters and ligatures that have no Unicode decomposition. */
+const BASE_LETTERS: Record<string, string> = { æ: 'ae', đ: 'd', ð: 'd', ł: 'l', ø: 'o', œ: 'oe' };
+
+const SYNONYM_GROUPS = [
+  ['st', 'saint'],
+  ['st', 'street'],
+  ['ave', 'avenue'],
+  ['rd', 'road'],
+  ['ft', 'fort'],
+  ['mt', 'mount'],
+];
+
+/** Splits `text` into lower-case words without accents. "%" and "_" count as letters. */
+export function splitSearchWords(text: string): string[] {
+  const foldedText = text
+    .normalize('NFKD')
+    // Upper-casing first folds "ß" to "ss" and "ı" to "i".
+    .toUpperCase()
+    .toLowerCase()
+    .replace(/[\p{M}'’ʻ.]/gu, '')
+    .replace(/[æđðłøœ]/g, (letter) => BASE_LETTERS[letter] ?? letter)
+    // Chinese is written without spaces, so each character is a word.
+    .replace(/\p{Script=Han}/gu, ' $& ');
+  const words = foldedText.match(/[\p{L}\p{N}%_]+/gu) ?? [];
+  return words.map((word) => [...word].slice(0, MAX_WORD_LENGTH).join(''));
+}
+
+export function getSearchKey(text: string): string {
+  return splitSearchWords(text).join(' ');
+}
+
+/**
+ * Returns `word` and each variant of it with one letter deleted. Two words share a key when they
+ * differ by one inserted, deleted, replaced or transposed letter (symmetric delete).
+ */
+export function listTypoKeys(word: string): string[] {
+  const letters = [...word];
+  if (letters.length < MIN_TYPO_WORD_LENGTH || /\P{L}/u.test(word)) return [];
+  return [word, ...letters.map((_letter, index) => letters.toSpliced(index, 1).join(''))];
+}
+
+function listPrefixes(word: string): string[] {
+  const letters = [...word];
+  return letters.map((_letter, index) => letters.slice(0, index + 1).join(''));
+}
+
+function listSynonyms(word: string): string[] {
+  return SYNONYM_GROUPS.filter((group) => group.includes(word)).flat();
+}
+
+interface SearchableCourt {
+  name: string;
+  address: string;
+  /** The town and its region, as in "Springfield, IL". */
+  locality: string | null;
+  /** The region's full name where the address abbreviates it, as in "Illinois". */
+  regionName: string | null;
+}
+
+export function buildSearchColumns({ name, address, locality, regionName }: SearchableCourt) {
+  const words = splitSearchWords([name, address, locality, regionName].join(' '));
+  return {
+    nameKey: getSearchKey(name),
+    localityKey: getSearchKey(locality ?? ''),
+    wordPrefixes: [...new Set([...words, ...words.flatMap(listSynonyms)].flatMap(listPrefixes))],
+    typoKeys: [...new Set(words.flatMap(listTypoKeys))],
+  };
+}
