@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from './src/createApp';
+import { readBuildSettings } from './src/platform/buildSettings';
+import { createDeviceAdapters } from './src/platform/createDeviceAdapters';
+
+registerRootComponent(createApp(createDeviceAdapters(readBuildSettings())));
