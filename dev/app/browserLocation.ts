@@ -1,0 +1,13 @@
+import type { LocationProvider } from '@dinkbook/mobile/src/platform/location';
+
+import { DEVICE_COORDINATES, readDeviceState } from './deviceState';
+
+export const browserLocation: LocationProvider = {
+  isPermissionDenied: () => Promise.resolve(readDeviceState().isLocationDenied),
+  requestPosition: () =>
+    Promise.resolve(
+      readDeviceState().isLocationDenied
+        ? { status: 'denied' }
+        : { status: 'found', coordinates: DEVICE_COORDINATES },
+    ),
+};

@@ -1,0 +1,6 @@
+import type { Notifier } from '@dinkbook/mobile/src/platform/notifier';
+
+export const noopNotifier: Notifier = {
+  register: () => Promise.resolve(),
+  onMessage: () => () => {},
+};
