@@ -156,6 +156,7 @@ export function generateHistory(options: HistoryOptions): PlayHistoryInput {
     const accountHolders = random.shuffleItems(outing.group.filter((member) => member.userId));
     for (const creator of accountHolders.slice(0, random.nextBoolean(0.08) ? 2 : 1)) {
       endedSessions.push(createSession(random, creator, outing));
+      outing.startMs += random.nextInteger(0, 10) * MINUTE_MS;
     }
   }
 

@@ -57,7 +57,7 @@ function replaceEntries(
   entries: readonly HistoryEntry[],
   removedSessions: ReadonlySet<Session>,
   addedEntries: readonly HistoryEntry[],
-): HistoryEntry[] {
+): readonly HistoryEntry[] {
   const keptEntries = entries.filter((entry) => !removedSessions.has(entry.session));
   return mergeSortedLists(keptEntries, addedEntries, compareEntriesNewestFirst);
 }

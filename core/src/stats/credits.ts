@@ -1,70 +1,80 @@
-import { isScored } from '../roundRobin/scores';
-import type { RoundRobin, Session, SessionPlayer } from '../wire/records';
-import type { Person, SetCredit } from './types';
+import { isScored, type ScoredMatch } from '../roundRobin/scores';
+import type { Match, RoundRobin, Session, SessionPlayer } from '../wire/records';
+import { createSetRecord } from './setRecords';
+import type { Participant, Person, SetRecord } from './types';
 
-export interface Participant {
-  player: SessionPlayer;
-  person: Person;
+export function createParticipant(person: Person, player: SessionPlayer): Participant {
+  return { person, player, wonTogether: 0, lostTogether: 0, wonAgainst: 0, lostAgainst: 0 };
 }
 
-function listSidePeople(side: readonly string[], others: readonly Participant[]): Person[] {
-  return others.filter(({ player }) => side.includes(player.id)).map(({ person }) => person);
+export function findParticipant(participants: readonly Participant[], personKey: string) {
+  return participants.find(({ person }) => person.key === personKey);
 }
 
-function listMatchCredits(
+/** Returns null for the player who sits out. */
+export function findSide({ sideA, sideB }: Match, playerId: string): readonly string[] | null {
+  if (sideA.includes(playerId)) return sideA;
+  return sideB.includes(playerId) ? sideB : null;
+}
+
+function getWinningSide(match: ScoredMatch): readonly string[] {
+  return match.scoreA > match.scoreB ? match.sideA : match.sideB;
+}
+
+function creditMatches(
   { matches }: RoundRobin,
   viewer: SessionPlayer,
-  others: readonly Participant[],
-): SetCredit[] {
-  const credits: SetCredit[] = [];
+  participants: readonly Participant[],
+): SetRecord | null {
+  let sets: SetRecord | null = null;
   for (const match of matches) {
-    const isOnSideA = match.sideA.includes(viewer.id);
-    if (!isScored(match) || !(isOnSideA || match.sideB.includes(viewer.id))) continue;
-    const isWon = isOnSideA ? match.scoreA > match.scoreB : match.scoreB > match.scoreA;
-    credits.push({
-      won: isWon ? 1 : 0,
-      lost: isWon ? 0 : 1,
-      match,
-      teammates: listSidePeople(isOnSideA ? match.sideA : match.sideB, others),
-      opponents: listSidePeople(isOnSideA ? match.sideB : match.sideA, others),
-    });
+    const viewerSide = findSide(match, viewer.id);
+    if (!viewerSide || !isScored(match)) continue;
+    const won = viewerSide === getWinningSide(match) ? 1 : 0;
+    const lost = 1 - won;
+    sets ??= createSetRecord();
+    sets.won += won;
+    sets.lost += lost;
+    for (const participant of participants) {
+      const side = findSide(match, participant.player.id);
+      if (side === viewerSide) {
+        participant.wonTogether += won;
+        participant.lostTogether += lost;
+      } else if (side) {
+        participant.wonAgainst += won;
+        participant.lostAgainst += lost;
+      }
+    }
   }
-  return credits;
+  return sets;
 }
 
-function createCasualCredit(won: number, lost: number, opponents: Participant[]): SetCredit {
-  return {
-    won,
-    lost,
-    match: null,
-    teammates: [],
-    opponents: opponents.map(({ person }) => person),
-  };
-}
-
-function listCasualCredits(
+function creditEnteredSets(
   { creatorId, setsWon, setsLost }: Session,
   viewer: SessionPlayer,
-  others: readonly Participant[],
-): SetCredit[] {
-  if (setsWon === null && setsLost === null) return [];
-  if (viewer.userId === creatorId) {
-    const markedOpponents = others.filter(({ player }) => player.opponent);
-    return [createCasualCredit(setsWon ?? 0, setsLost ?? 0, markedOpponents)];
+  participants: readonly Participant[],
+): SetRecord | null {
+  const isCreator = viewer.userId === creatorId;
+  if ((setsWon === null && setsLost === null) || !(isCreator || viewer.opponent)) return null;
+  const won = (isCreator ? setsWon : setsLost) ?? 0;
+  const lost = (isCreator ? setsLost : setsWon) ?? 0;
+  for (const participant of participants) {
+    // An unmarked player's side is unknown, so a marked opponent has played only the creator.
+    if (isCreator ? participant.player.opponent : participant.player.userId === creatorId) {
+      participant.wonAgainst = won;
+      participant.lostAgainst = lost;
+    }
   }
-  if (!viewer.opponent) return [];
-  // The entry does not say on which side an unmarked player was, so only the creator is opposed.
-  const creators = others.filter(({ player }) => player.userId === creatorId);
-  return [createCasualCredit(setsLost ?? 0, setsWon ?? 0, creators)];
+  return { won, lost };
 }
 
-/** Returns the sets that `session` gives to the player row `viewer`, in playing order. */
-export function listCredits(
+/** Returns the sets that `session` gives to `viewer`, and records them on `participants`. */
+export function creditSets(
   session: Session,
   viewer: SessionPlayer,
-  others: readonly Participant[],
-): SetCredit[] {
+  participants: readonly Participant[],
+): SetRecord | null {
   return session.roundRobin
-    ? listMatchCredits(session.roundRobin, viewer, others)
-    : listCasualCredits(session, viewer, others);
+    ? creditMatches(session.roundRobin, viewer, participants)
+    : creditEnteredSets(session, viewer, participants);
 }

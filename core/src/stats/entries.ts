@@ -1,25 +1,39 @@
 import { getNameKey } from '../contacts';
 import { getSessionStart } from '../time';
 import type { Session, SessionPlayer } from '../wire/records';
-import { listCredits, type Participant } from './credits';
+import { createParticipant, creditSets, findParticipant } from './credits';
 import { getMonthIndex } from './months';
 import { compareEntriesNewestFirst } from './ordering';
-import { sumSets } from './setRecords';
-import type { HistoryEntry, PeopleDirectory } from './types';
+import type { HistoryEntry, Participant, PeopleDirectory } from './types';
 
-/** A person with several rows in one session is credited once, through their first row. */
-function resolveParticipants(session: Session, directory: PeopleDirectory) {
+function createEntry(
+  session: Session,
+  courtKey: string | null,
+  directory: PeopleDirectory,
+): HistoryEntry {
   let viewer: SessionPlayer | undefined;
-  const others: Participant[] = [];
+  const participants: Participant[] = [];
+  // A person with several rows in one session is credited once, through their first row.
   for (const player of session.players) {
     const person = directory.resolvePlayer(session, player);
     if (person.isViewer) {
       viewer ??= player;
-    } else if (!others.some((other) => other.person.key === person.key)) {
-      others.push({ player, person });
+    } else if (!findParticipant(participants, person.key)) {
+      participants.push(createParticipant(person, player));
     }
   }
-  return { viewer, others };
+  const start = getSessionStart(session);
+  return {
+    session,
+    start,
+    monthIndex: getMonthIndex(start),
+    courtKey,
+    people: participants.map(({ person }) => person),
+    participants,
+    viewerPlayerId: viewer?.id ?? null,
+    sets: viewer ? creditSets(session, viewer, participants) : null,
+    isCountedOnce: false,
+  };
 }
 
 /** Returns an entry for each session, newest first. `isCountedOnce` is set later, by grouping. */
@@ -30,7 +44,8 @@ export function createEntries(
   // Unicode normalisation is slow, and a history repeats a few court names many times.
   const courtKeyByName = new Map<string, string>();
 
-  function getCourtKey(courtName: string): string {
+  function getCourtKey({ courtName }: Session): string | null {
+    if (!courtName) return null;
     let courtKey = courtKeyByName.get(courtName);
     if (courtKey === undefined) {
       courtKey = getNameKey(courtName);
@@ -39,21 +54,7 @@ export function createEntries(
     return courtKey;
   }
 
-  function createEntry(session: Session): HistoryEntry {
-    const start = getSessionStart(session);
-    const { viewer, others } = resolveParticipants(session, directory);
-    const credits = viewer ? listCredits(session, viewer, others) : [];
-    return {
-      session,
-      start,
-      monthIndex: getMonthIndex(start),
-      courtKey: session.courtName ? getCourtKey(session.courtName) : null,
-      people: others.map(({ person }) => person),
-      credits,
-      sets: sumSets(credits),
-      isCountedOnce: false,
-    };
-  }
-
-  return sessions.map(createEntry).sort(compareEntriesNewestFirst);
+  return sessions
+    .map((session) => createEntry(session, getCourtKey(session), directory))
+    .sort(compareEntriesNewestFirst);
 }

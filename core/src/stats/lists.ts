@@ -28,7 +28,8 @@ export function mergeSortedLists<Item extends object>(
   leftItems: readonly Item[],
   rightItems: readonly Item[],
   compare: (left: Item, right: Item) => number,
-): Item[] {
+): readonly Item[] {
+  if (leftItems.length === 0) return rightItems;
   const mergedItems: Item[] = [];
   let leftIndex = 0;
   for (const rightItem of rightItems) {

@@ -1,6 +1,6 @@
 import { toWallClockMs, type ZonedTime } from '../time';
 import { includesPerson } from './directory';
-import { addSets, createSetRecord } from './setRecords';
+import { addSets } from './setRecords';
 import type {
   HistoryEntry,
   HistoryMonth,
@@ -26,7 +26,7 @@ export function getMonthIndex(time: ZonedTime): number {
 /** Adds `outing` to `totals` in place. */
 export function addOuting(totals: SessionTotals, outing: Outing): void {
   totals.sessionCount += 1;
-  if (outing.sets) totals.sets = addSets(totals.sets ?? createSetRecord(), outing.sets);
+  totals.sets = addSets(totals.sets, outing.sets);
 }
 
 /** Lists each entry under its own month, and counts each outing in the month that it started. */
@@ -46,7 +46,7 @@ export function groupIntoMonths(
   }
 
   for (const entry of entries) getMonth(entry.monthIndex).entries.push(entry);
-  for (const outing of outings) addOuting(getMonth(outing.firstEntry.monthIndex), outing);
+  for (const outing of outings) addOuting(getMonth(outing.monthIndex), outing);
   return [...monthByIndex.values()].sort((left, right) => right.monthIndex - left.monthIndex);
 }
 

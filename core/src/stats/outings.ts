@@ -1,55 +1,80 @@
-import { includesPerson } from './directory';
+import { getDayIndex } from '../time';
+import { createParticipant, findParticipant } from './credits';
 import { compareCreationOrder, compareEntriesNewestFirst } from './ordering';
 import { groupSameOutingEntries } from './sameOuting';
 import { sumSets } from './setRecords';
-import type { HistoryEntry, Outing, Person, SetCredit } from './types';
+import type { HistoryEntry, Outing, Participant } from './types';
 
-/** Returns the credits of one entry that gives the viewer sets: their own, else the first created. */
-function selectCredits(entries: readonly HistoryEntry[], viewerId: string): readonly SetCredit[] {
-  const candidates = entries
-    .filter((entry) => entry.sets !== null)
-    .sort((left, right) => compareCreationOrder(left.session, right.session));
-  const ownEntry = candidates.find((entry) => entry.session.creatorId === viewerId);
-  return (ownEntry ?? candidates[0])?.credits ?? [];
+/** Selects at most one entry that gives the viewer sets: their own, else the first created. */
+function selectEntryWithSets(entries: readonly HistoryEntry[], viewerId: string): HistoryEntry[] {
+  const candidates = entries.filter((entry) => entry.sets !== null);
+  const ownCandidates = candidates.filter((entry) => entry.session.creatorId === viewerId);
+  return (ownCandidates.length > 0 ? ownCandidates : candidates)
+    .sort((left, right) => compareCreationOrder(left.session, right.session))
+    .slice(0, 1);
 }
 
-function mergeCredits(entries: readonly HistoryEntry[], viewerId: string): readonly SetCredit[] {
+function selectCreditedEntries(entries: readonly HistoryEntry[], viewerId: string): HistoryEntry[] {
   const roundRobinEntries = entries.filter((entry) => entry.session.roundRobin !== null);
-  if (roundRobinEntries.length === 0) return selectCredits(entries, viewerId);
+  if (roundRobinEntries.length === 0) return selectEntryWithSets(entries, viewerId);
   // One casual entry can span several round robins. Each counts, and its duplicates do not.
-  return groupSameOutingEntries(roundRobinEntries)
-    .reverse()
-    .flatMap((duplicates) => selectCredits(duplicates, viewerId));
+  return groupSameOutingEntries(roundRobinEntries).flatMap((duplicates) =>
+    selectEntryWithSets(duplicates, viewerId),
+  );
 }
 
-function mergePeople(entries: readonly HistoryEntry[]): Person[] {
-  const people: Person[] = [];
+function mergeParticipants(
+  entries: readonly HistoryEntry[],
+  creditedEntries: readonly HistoryEntry[],
+): Participant[] {
+  const mergedParticipants: Participant[] = [];
   for (const entry of entries) {
-    people.push(...entry.people.filter((person) => !includesPerson(people, person.key)));
+    for (const participant of entry.participants) {
+      let merged = findParticipant(mergedParticipants, participant.person.key);
+      if (!merged) {
+        merged = createParticipant(participant.person, participant.player);
+        mergedParticipants.push(merged);
+      }
+      if (!creditedEntries.includes(entry)) continue;
+      merged.wonTogether += participant.wonTogether;
+      merged.lostTogether += participant.lostTogether;
+      merged.wonAgainst += participant.wonAgainst;
+      merged.lostAgainst += participant.lostAgainst;
+    }
   }
-  return people;
+  return mergedParticipants;
 }
 
-function setCountedOnce(entry: HistoryEntry, isCountedOnce: boolean): HistoryEntry {
-  return entry.isCountedOnce === isCountedOnce ? entry : { ...entry, isCountedOnce };
-}
-
-function createOuting(group: readonly HistoryEntry[], viewerId: string): Outing {
-  const entries = group.map((entry) => setCountedOnce(entry, group.length > 1));
-  const firstEntry = entries.at(-1);
-  if (!firstEntry) throw new Error('group must contain at least one entry');
-  if (entries.length === 1) {
-    const { session, people, credits, sets } = firstEntry;
-    return { entries, firstEntry, durationMin: session.durationMin, people, credits, sets };
-  }
-  const credits = mergeCredits(entries, viewerId);
+function createSingleOuting(entry: HistoryEntry): Outing {
+  const firstEntry = entry.isCountedOnce ? { ...entry, isCountedOnce: false } : entry;
+  const entries = [firstEntry];
   return {
     entries,
     firstEntry,
+    creditedEntries: entries,
+    dayIndex: getDayIndex(entry.start),
+    monthIndex: entry.monthIndex,
+    durationMin: entry.session.durationMin,
+    participants: entry.participants,
+    sets: entry.sets,
+  };
+}
+
+function createOuting(group: readonly HistoryEntry[], viewerId: string): Outing {
+  const firstEntry = group[group.length - 1];
+  if (!firstEntry) throw new Error('group must contain at least one entry');
+  if (group.length === 1) return createSingleOuting(firstEntry);
+  const entries = group.map((entry) => ({ ...entry, isCountedOnce: true }));
+  const creditedEntries = selectCreditedEntries(entries, viewerId);
+  return {
+    entries,
+    firstEntry,
+    creditedEntries,
+    dayIndex: getDayIndex(firstEntry.start),
+    monthIndex: firstEntry.monthIndex,
     durationMin: Math.max(...entries.map((entry) => entry.session.durationMin)),
-    people: mergePeople(entries),
-    credits,
-    sets: sumSets(credits),
+    participants: mergeParticipants(entries, creditedEntries),
+    sets: sumSets(creditedEntries),
   };
 }
 
@@ -61,6 +86,8 @@ export function createOutings(entries: readonly HistoryEntry[], viewerId: string
 /** Returns the entries of `outings`, newest first. */
 export function listOutingEntries(outings: readonly Outing[]): HistoryEntry[] {
   const entries: HistoryEntry[] = [];
-  for (const outing of outings) entries.push(...outing.entries);
+  for (const outing of outings) {
+    for (const entry of outing.entries) entries.push(entry);
+  }
   return entries.sort(compareEntriesNewestFirst);
 }

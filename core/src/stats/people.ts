@@ -1,8 +1,8 @@
 import { DAY_MS, type ZonedTime } from '../time';
 import type { Partner, Session } from '../wire/records';
 import { compareNames } from './ordering';
-import { addSets, createSetRecord } from './setRecords';
-import type { Outing, PeopleDirectory, Person, PlayHistory, SetRecord } from './types';
+import { createSetRecord } from './setRecords';
+import type { PeopleDirectory, Person, PlayHistory, SetRecord } from './types';
 
 const RANKED_OUTING_COUNT = 100;
 const RANKING_HALF_LIFE_MS = 30 * DAY_MS;
@@ -19,13 +19,13 @@ export interface PersonTotals {
   against: SetRecord;
 }
 
-function createPersonTotals(person: Person, { firstEntry }: Outing): PersonTotals {
+function createPersonTotals(person: Person, lastPlayed: ZonedTime): PersonTotals {
   return {
     person,
     sessionCount: 0,
     durationMin: 0,
-    firstPlayed: firstEntry.start,
-    lastPlayed: firstEntry.start,
+    firstPlayed: lastPlayed,
+    lastPlayed,
     together: createSetRecord(),
     against: createSetRecord(),
   };
@@ -42,26 +42,20 @@ export function compareRecencyAndName(left: PersonTotals, right: PersonTotals): 
 /** Lists everyone in `outings` except former people, most sessions first. */
 export function listPeople({ outings }: Pick<PlayHistory, 'outings'>): PersonTotals[] {
   const totalsByKey = new Map<string, PersonTotals>();
-
-  function getTotals(person: Person, outing: Outing): PersonTotals {
-    let totals = totalsByKey.get(person.key);
-    if (!totals) {
-      totals = createPersonTotals(person, outing);
-      totalsByKey.set(person.key, totals);
-    }
-    return totals;
-  }
-
-  for (const outing of outings) {
-    for (const person of outing.people) {
-      const totals = getTotals(person, outing);
+  for (const { participants, durationMin, firstEntry } of outings) {
+    for (const participant of participants) {
+      let totals = totalsByKey.get(participant.person.key);
+      if (!totals) {
+        totals = createPersonTotals(participant.person, firstEntry.start);
+        totalsByKey.set(participant.person.key, totals);
+      }
       totals.sessionCount += 1;
-      totals.durationMin += outing.durationMin;
-      totals.firstPlayed = outing.firstEntry.start;
-    }
-    for (const credit of outing.credits) {
-      for (const person of credit.teammates) addSets(getTotals(person, outing).together, credit);
-      for (const person of credit.opponents) addSets(getTotals(person, outing).against, credit);
+      totals.durationMin += durationMin;
+      totals.firstPlayed = firstEntry.start;
+      totals.together.won += participant.wonTogether;
+      totals.together.lost += participant.lostTogether;
+      totals.against.won += participant.wonAgainst;
+      totals.against.lost += participant.lostAgainst;
     }
   }
   return [...totalsByKey.values()]
@@ -105,10 +99,12 @@ export function rankPartners(
   now: ZonedTime,
 ): Partner[] {
   const scoreByKey = new Map<string, number>();
-  for (const { firstEntry, people } of history.outings.slice(0, RANKED_OUTING_COUNT)) {
+  for (const { firstEntry, participants } of history.outings.slice(0, RANKED_OUTING_COUNT)) {
     const ageMs = Math.max(now.epochMs - firstEntry.start.epochMs, 0);
     const weight = 0.5 ** (ageMs / RANKING_HALF_LIFE_MS);
-    for (const { key } of people) scoreByKey.set(key, (scoreByKey.get(key) ?? 0) + weight);
+    for (const { person } of participants) {
+      scoreByKey.set(person.key, (scoreByKey.get(person.key) ?? 0) + weight);
+    }
   }
   const getScore = (partner: Partner) =>
     scoreByKey.get(history.directory.resolvePartner(partner).key) ?? 0;

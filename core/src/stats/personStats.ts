@@ -1,3 +1,5 @@
+import { isScored } from '../roundRobin/scores';
+import { findParticipant, findSide } from './credits';
 import { includesPerson } from './directory';
 import { listPeople, type PersonTotals } from './people';
 import { listPlayedCourts, type PlayedCourt } from './playedCourts';
@@ -22,22 +24,32 @@ export interface PersonStats extends PersonTotals {
   entries: HistoryEntry[];
 }
 
+/** Lists the entry's matches between the viewer and the person, last played first. */
+function listOpposedSets(entry: HistoryEntry, personKey: string): RecentSet[] {
+  const { session, participants, viewerPlayerId } = entry;
+  const opponent = findParticipant(participants, personKey);
+  if (!session.roundRobin || !opponent || !viewerPlayerId) return [];
+  const opposedSets: RecentSet[] = [];
+  for (const match of session.roundRobin.matches.filter(isScored).reverse()) {
+    const viewerSide = findSide(match, viewerPlayerId);
+    const opponentSide = findSide(match, opponent.player.id);
+    if (!viewerSide || !opponentSide || viewerSide === opponentSide) continue;
+    opposedSets.push({
+      matchId: match.id,
+      ownScore: viewerSide === match.sideA ? match.scoreA : match.scoreB,
+      opposingScore: viewerSide === match.sideA ? match.scoreB : match.scoreA,
+    });
+  }
+  return opposedSets;
+}
+
 function listRecentSets(outings: readonly Outing[], personKey: string): RecentSet[] {
   const recentSets: RecentSet[] = [];
-  for (const outing of outings) {
-    for (const { match, opponents, won } of [...outing.credits].reverse()) {
-      if (!match || !includesPerson(opponents, personKey)) continue;
-      const winningScore = Math.max(match.scoreA, match.scoreB);
-      const losingScore = Math.min(match.scoreA, match.scoreB);
-      recentSets.push({
-        matchId: match.id,
-        ownScore: won > 0 ? winningScore : losingScore,
-        opposingScore: won > 0 ? losingScore : winningScore,
-      });
-      if (recentSets.length === RECENT_SET_COUNT) return recentSets;
-    }
+  for (const { creditedEntries } of outings) {
+    if (recentSets.length >= RECENT_SET_COUNT) break;
+    for (const entry of creditedEntries) recentSets.push(...listOpposedSets(entry, personKey));
   }
-  return recentSets;
+  return recentSets.slice(0, RECENT_SET_COUNT);
 }
 
 function findUsualCourt(outings: readonly Outing[]): PlayedCourt | null {
@@ -54,7 +66,9 @@ export function computePersonStats(history: PlayHistory, personKey: string): Per
   const personIndex = people.findIndex(({ person }) => person.key === personKey);
   const totals = people[personIndex];
   if (!totals) return null;
-  const outings = history.outings.filter((outing) => includesPerson(outing.people, personKey));
+  const outings = history.outings.filter((outing) =>
+    findParticipant(outing.participants, personKey),
+  );
   return {
     ...totals,
     partnerRank: personIndex + 1,

@@ -2,7 +2,7 @@ import { DAY_MS, getDayIndex, type ZonedTime } from '../time';
 import { addOuting, getMonthIndex } from './months';
 import { listPeople, type PersonTotals } from './people';
 import { MIN_RANKED_SET_COUNT } from './rankings';
-import { countSets, getWinPercentage } from './setRecords';
+import { countSets, getWinPercentage, sumSets } from './setRecords';
 import type { MonthTotals, Outing, PlayHistory, SessionTotals, SetRecord } from './types';
 
 export const STATS_RANGES = ['30days', '90days', '1year', 'all'] as const;
@@ -26,16 +26,9 @@ export interface RangeStats extends SessionTotals {
 }
 
 function listOutingsBetween(history: PlayHistory, firstDayIndex: number, endDayIndex: number) {
-  return history.outings.filter(({ firstEntry }) => {
-    const dayIndex = getDayIndex(firstEntry.start);
-    return dayIndex >= firstDayIndex && dayIndex < endDayIndex;
-  });
-}
-
-function sumOutings(outings: readonly Outing[]): SessionTotals {
-  const totals: SessionTotals = { sessionCount: 0, sets: null };
-  for (const outing of outings) addOuting(totals, outing);
-  return totals;
+  return history.outings.filter(
+    ({ dayIndex }) => dayIndex >= firstDayIndex && dayIndex < endDayIndex,
+  );
 }
 
 function getWinPercentageChange(sets: SetRecord | null, previousSets: SetRecord | null) {
@@ -63,7 +56,7 @@ function computeTrend(
     trend.push({ monthIndex, sessionCount: 0, sets: null });
   }
   for (const outing of outings) {
-    const month = trend[outing.firstEntry.monthIndex - firstMonthIndex];
+    const month = trend[outing.monthIndex - firstMonthIndex];
     if (month) addOuting(month, outing);
   }
   return trend;
@@ -82,11 +75,12 @@ export function computeRangeStats(
   const firstDayIndex = getDayIndex(now) - dayCount + 1;
   const outings = listOutingsBetween(history, firstDayIndex, Infinity);
   const previousOutings = listOutingsBetween(history, firstDayIndex - dayCount, firstDayIndex);
-  const totals = sumOutings(outings);
+  const sets = sumSets(outings);
   return {
-    ...totals,
+    sessionCount: outings.length,
+    sets,
     durationMin: outings.reduce((sum, outing) => sum + outing.durationMin, 0),
-    winPercentageChange: getWinPercentageChange(totals.sets, sumOutings(previousOutings).sets),
+    winPercentageChange: getWinPercentageChange(sets, sumSets(previousOutings)),
     people: listPeople({ outings }),
     trend: computeTrend(history, outings, firstDayIndex, now),
   };

@@ -4,16 +4,17 @@ export function createSetRecord(): SetRecord {
   return { won: 0, lost: 0 };
 }
 
-/** Adds `sets` to `total` in place, and returns `total`. */
-export function addSets(total: SetRecord, sets: SetRecord): SetRecord {
-  total.won += sets.won;
-  total.lost += sets.lost;
-  return total;
+/** Adds `sets` to `total` in place. The total stays null until there are sets: it is never 0–0. */
+export function addSets(total: SetRecord | null, sets: SetRecord | null): SetRecord | null {
+  if (!sets) return total;
+  const record = total ?? createSetRecord();
+  record.won += sets.won;
+  record.lost += sets.lost;
+  return record;
 }
 
-/** Returns null for no records, because "not entered" is never 0–0. */
-export function sumSets(records: readonly SetRecord[]): SetRecord | null {
-  return records.length === 0 ? null : records.reduce(addSets, createSetRecord());
+export function sumSets(items: readonly { sets: SetRecord | null }[]): SetRecord | null {
+  return items.reduce<SetRecord | null>((total, item) => addSets(total, item.sets), null);
 }
 
 export function countSets(sets: SetRecord | null): number {

@@ -1,4 +1,3 @@
-import type { ScoredMatch } from '../roundRobin/scores';
 import type { ZonedTime } from '../time';
 import type { Partner, PersonAlias, Session, SessionPlayer, User } from '../wire/records';
 
@@ -30,12 +29,14 @@ export interface PeopleDirectory {
   findKnownPerson: (id: string) => Person | undefined;
 }
 
-/** The viewer's result in one scored match, or in the sets entered for a casual session. */
-export interface SetCredit extends SetRecord {
-  /** Null for a casual session. */
-  match: ScoredMatch | null;
-  teammates: readonly Person[];
-  opponents: readonly Person[];
+/** Another player of a session, and the viewer's sets with and against them. */
+export interface Participant {
+  person: Person;
+  player: SessionPlayer;
+  wonTogether: number;
+  lostTogether: number;
+  wonAgainst: number;
+  lostAgainst: number;
 }
 
 export interface HistoryEntry {
@@ -46,8 +47,9 @@ export interface HistoryEntry {
   courtKey: string | null;
   /** Everyone in the session except the viewer, each once. */
   people: readonly Person[];
-  /** In playing order. */
-  credits: readonly SetCredit[];
+  /** In the order of `people`. */
+  participants: readonly Participant[];
+  viewerPlayerId: string | null;
   /** The viewer's sets in this entry, or null for "not entered". */
   sets: SetRecord | null;
   /** True when another visible entry describes the same outing. */
@@ -60,10 +62,13 @@ export interface Outing {
   entries: readonly HistoryEntry[];
   /** The entry that started first. It gives the outing its start, day and month. */
   firstEntry: HistoryEntry;
+  /** The entries whose sets count, newest first. */
+  creditedEntries: readonly HistoryEntry[];
+  dayIndex: number;
+  monthIndex: number;
   durationMin: number;
-  people: readonly Person[];
-  /** In playing order. */
-  credits: readonly SetCredit[];
+  /** Everyone in any entry, each once. */
+  participants: readonly Participant[];
   sets: SetRecord | null;
 }
 
