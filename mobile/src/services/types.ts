@@ -45,6 +45,7 @@ export interface AccountSnapshot extends PlayHistoryInput {
   activeRoundRobins: readonly RoundRobinSession[];
   /** By record id. A synced record has no entry. */
   syncStates: ReadonlyMap<string, RecordSyncState>;
+  /** Oldest first. After a 410 the record is gone from the snapshot, and only Discard remains. */
   refusedWrites: readonly RefusedWrite[];
   preferences: Preferences;
 }
@@ -55,6 +56,7 @@ export interface AccountStore extends Observable<AccountSnapshot> {
 
 export interface SyncStatus {
   phase: 'idle' | 'syncing' | 'offline' | 'retrying';
+  /** Null until the first successful sync of this launch. */
   lastSyncedAtMs: number | null;
   /** False until this device has received the account's whole history once. */
   hasCompletedFirstPull: boolean;
@@ -111,7 +113,8 @@ export interface Account {
 
 export type AuthState =
   | { status: 'restoring' }
-  | { status: 'restoreFailed' }
+  /** `needsAppUpdate` is true when a later release wrote the store, so a retry cannot succeed. */
+  | { status: 'restoreFailed'; needsAppUpdate: boolean }
   | { status: 'signedOut'; wasTokenRejected: boolean }
   | { status: 'signedIn'; account: Account };
 

@@ -1,0 +1,110 @@
+import type { SignInResponse } from '@dinkbook/core';
+
+import type { ServiceAdapters } from '../platform/adapters';
+import { createAccountApi } from './api/createAccountApi';
+import { createSignInApi } from './api/createSignInApi';
+import {
+  beginSignOut,
+  completeSignOut,
+  forgetSignIn,
+  loadSignIn,
+  saveSignIn,
+} from './auth/signInRecord';
+import { startAccount, type RunningAccount } from './auth/startAccount';
+import { createObservable } from './createObservable';
+import { createTaskQueue } from './createTaskQueue';
+import { ignoreError, StoreFormatError } from './errors';
+import { getWorkoutJournalKey } from './health/workoutJournal';
+import { openLocalStore, type LocalStore } from './store/openLocalStore';
+import type { AuthController, AuthState } from './types';
+
+export function createAuthController(adapters: ServiceAdapters): AuthController {
+  const signInApi = createSignInApi(adapters.apiUrl);
+  const { getSnapshot, subscribe, publish } = createObservable<AuthState>({ status: 'restoring' });
+  const enqueueTransition = createTaskQueue();
+  let running: RunningAccount | null = null;
+
+  function activateAccount(store: LocalStore, token: string): void {
+    const onTokenRejected = () => void enqueueTransition(() => closeRejectedAccount(started));
+    const api = createAccountApi(adapters.apiUrl, { token, onTokenRejected });
+    const started = startAccount(adapters, store, api);
+    running = started;
+    publish({ status: 'signedIn', account: started.account });
+  }
+
+  /** Keeps the store and the queue for the account's next sign-in. */
+  async function closeRejectedAccount(rejected: RunningAccount): Promise<void> {
+    if (rejected !== running) return;
+    running = null;
+    await rejected.stop();
+    // If this fails, the next launch meets the same 401.
+    await forgetSignIn(adapters).catch(ignoreError);
+    publish({ status: 'signedOut', wasTokenRejected: true });
+  }
+
+  async function restoreAccount(): Promise<void> {
+    if (running) return;
+    try {
+      const signIn = await loadSignIn(adapters);
+      if (!signIn) return publish({ status: 'signedOut', wasTokenRejected: false });
+      activateAccount(await openLocalStore(adapters.storage, signIn.user), signIn.token);
+    } catch (error) {
+      publish({ status: 'restoreFailed', needsAppUpdate: error instanceof StoreFormatError });
+    }
+  }
+
+  async function completeSignIn({ token, user }: SignInResponse, hasNameFromApple = false) {
+    if (running) return;
+    // Completes a failed sign-out, whose half-removed store must not be opened.
+    await loadSignIn(adapters);
+    const store = await openLocalStore(adapters.storage, user);
+    store.setServerUser(user);
+    const isNewAccount = user.displayName === null || hasNameFromApple;
+    if (isNewAccount) await store.updatePreferences({ showsArrivalNotice: true });
+    await saveSignIn(adapters, token, user);
+    activateAccount(store, token);
+  }
+
+  async function clearAccount({ account, stop }: RunningAccount): Promise<void> {
+    const { user } = account.store.getSnapshot();
+    await beginSignOut(adapters, user);
+    running = null;
+    await stop();
+    // If this fails, the next launch or sign-in completes it.
+    await completeSignOut(adapters, user).catch(ignoreError);
+    publish({ status: 'signedOut', wasTokenRejected: false });
+  }
+
+  async function signOut(): Promise<void> {
+    if (!running) return;
+    const { api } = running;
+    await clearAccount(running);
+    // Signing out works offline, so it does not wait for the server.
+    api.revokeToken().catch(ignoreError);
+  }
+
+  async function deleteAccount(): Promise<void> {
+    if (!running) return;
+    await running.api.deleteAccount();
+    const journalKey = getWorkoutJournalKey(running.account.store.getSnapshot().user.id);
+    await clearAccount(running);
+    await adapters.storage.removeItems([journalKey]).catch(ignoreError);
+  }
+
+  return {
+    getSnapshot,
+    subscribe,
+    restoreAccount: () => enqueueTransition(restoreAccount),
+    requestSignInCode: signInApi.requestCode,
+    async signInWithCode(email, code) {
+      const response = await signInApi.verifyCode(email, code);
+      await enqueueTransition(() => completeSignIn(response));
+    },
+    async signInWithApple(credential) {
+      const response = await signInApi.verifyAppleCredential(credential);
+      await enqueueTransition(() => completeSignIn(response, credential.displayName !== null));
+    },
+    signOut: () => enqueueTransition(signOut),
+    deleteAccount: () => enqueueTransition(deleteAccount),
+  };
+}
