@@ -3,7 +3,12 @@
  * stored, so a change to this file needs a migration that recomputes them.
  */
 
+import type { CourtRow, CourtSearchColumns } from '../db/models/courts';
+import { truncateText } from './truncateText';
+
 const MAX_WORD_LENGTH = 24;
+// NFKD can lengthen text, and a B-tree entry holds at most 2,704 bytes.
+const MAX_KEY_LENGTH = 200;
 const MIN_TYPO_WORD_LENGTH = 4;
 
 /** Accented letters and ligatures that have no Unicode decomposition. */
@@ -30,11 +35,11 @@ export function splitSearchWords(text: string): string[] {
     // Chinese is written without spaces, so each character is a word.
     .replace(/\p{Script=Han}/gu, ' $& ');
   const words = foldedText.match(/[\p{L}\p{N}%_]+/gu) ?? [];
-  return words.map((word) => [...word].slice(0, MAX_WORD_LENGTH).join(''));
+  return words.map((word) => truncateText(word, MAX_WORD_LENGTH));
 }
 
 export function getSearchKey(text: string): string {
-  return splitSearchWords(text).join(' ');
+  return truncateText(splitSearchWords(text).join(' '), MAX_KEY_LENGTH);
 }
 
 /**
@@ -56,16 +61,10 @@ function listSynonyms(word: string): string[] {
   return SYNONYM_GROUPS.filter((group) => group.includes(word)).flat();
 }
 
-interface SearchableCourt {
-  name: string;
-  address: string;
-  /** The town and its region, as in "Springfield, IL". */
-  locality: string | null;
-  /** The region's full name where the address abbreviates it, as in "Illinois". */
-  regionName: string | null;
-}
+type SearchableCourt = Pick<CourtRow, 'name' | 'address' | 'locality' | 'regionName'>;
 
-export function buildSearchColumns({ name, address, locality, regionName }: SearchableCourt) {
+export function buildSearchColumns(court: SearchableCourt): CourtSearchColumns {
+  const { name, address, locality, regionName } = court;
   const words = splitSearchWords([name, address, locality, regionName].join(' '));
   return {
     nameKey: getSearchKey(name),

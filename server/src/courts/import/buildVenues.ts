@@ -6,12 +6,9 @@ import {
   MAX_TOWN_DISTANCE_KM,
   type Town,
 } from '../gazetteer';
+import { truncateText } from '../truncateText';
 import { mergeNeighbours } from './mergeNeighbours';
 import type { ImportProblem, SourceRecord, Venue } from './types';
-
-function truncateText(text: string): string {
-  return [...text].slice(0, MAX_COURT_TEXT_LENGTH).join('').trim();
-}
 
 function resolveTown(record: SourceRecord): Town | undefined {
   if (record.city && record.region) return { name: record.city, region: record.region };
@@ -23,11 +20,12 @@ function resolveTown(record: SourceRecord): Town | undefined {
 function createVenue(record: SourceRecord, town: Town): Venue {
   const { locality, regionName } = buildLocalityColumns(town);
   const streetName = record.street?.replace(/^\d+ /, '');
+  const generatedName = `${streetName ?? town.name} courts`;
   return {
     sourceIds: record.sourceIds,
-    name: record.name ?? truncateText(`${streetName ?? town.name} courts`),
+    name: record.name ?? truncateText(generatedName, MAX_COURT_TEXT_LENGTH),
     hasGeneratedName: record.name === null,
-    address: truncateText(record.street ? `${record.street}, ${locality}` : locality),
+    address: record.street ? `${record.street}, ${locality}` : locality,
     locality,
     regionName,
     lat: record.lat,

@@ -80,7 +80,7 @@ function findFirstValue(group: RecordGroup, field: 'street' | 'city' | 'region' 
 function mergeGroup(group: RecordGroup): SourceRecord {
   return {
     ...group[0],
-    sourceIds: group.flatMap((record) => record.sourceIds),
+    sourceIds: group.flatMap((record) => record.sourceIds).sort(),
     street: findFirstValue(group, 'street'),
     city: findFirstValue(group, 'city'),
     region: findFirstValue(group, 'region'),

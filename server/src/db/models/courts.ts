@@ -3,14 +3,30 @@ import { DataTypes, type Sequelize } from 'sequelize';
 
 import type { Instance } from './instance';
 
-export interface CourtRow extends Omit<Court, 'distanceKm'> {
+export interface CourtSearchColumns {
+  nameKey: string;
+  localityKey: string;
+  wordPrefixes: string[];
+  typoKeys: string[];
+}
+
+export interface CourtRow extends Omit<Court, 'distanceKm'>, CourtSearchColumns {
   addedBy: string | null;
+  createdAt: Date;
+  /** The CSV rows, OpenStreetMap elements or suggestion that this court was made from. */
+  sourceIds: string[];
+  /** True when the source had no name, so that the court is called by its street or town. */
+  hasGeneratedName: boolean;
+  /** The town and its region, as in "Springfield, IL". Null while the court is pending. */
+  locality: string | null;
+  /** The region's full name where `locality` abbreviates it, as in "Illinois". */
+  regionName: string | null;
 }
 
 export function defineCourtModels(sequelize: Sequelize) {
   return {
-    Court: sequelize.define<Instance<CourtRow, 'id' | 'indoor'>>('court', {
-      id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
+    Court: sequelize.define<Instance<CourtRow, 'createdAt'>>('court', {
+      id: { type: DataTypes.UUID, primaryKey: true },
       name: DataTypes.TEXT,
       address: DataTypes.TEXT,
       lat: DataTypes.DOUBLE,
@@ -20,6 +36,15 @@ export function defineCourtModels(sequelize: Sequelize) {
       bookingUrl: DataTypes.TEXT,
       status: DataTypes.TEXT,
       addedBy: DataTypes.UUID,
+      createdAt: { type: DataTypes.DATE, defaultValue: DataTypes.NOW },
+      sourceIds: DataTypes.ARRAY(DataTypes.TEXT),
+      hasGeneratedName: DataTypes.BOOLEAN,
+      locality: DataTypes.TEXT,
+      regionName: DataTypes.TEXT,
+      nameKey: DataTypes.TEXT,
+      localityKey: DataTypes.TEXT,
+      wordPrefixes: DataTypes.ARRAY(DataTypes.TEXT),
+      typoKeys: DataTypes.ARRAY(DataTypes.TEXT),
     }),
   };
 }

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Court, CourtSuggestion } from '@dinkbook/core';
+
+import type { Database } from '../db/database';
+import { runTransaction } from '../db/queries';
+import { createUnauthorizedError } from '../http/errors';
+import { buildSearchColumns } from './searchKeys';
+
+/** Stores a pending court. A repeat of the same suggestion, as after a lost reply, adds nothing. */
+export function suggestCourt(
+  database: Database,
+  authorId: string,
+  suggestion: CourtSuggestion,
+): Promise<Court> {
+  const fields = {
+    ...suggestion,
+    lat: null,
+    lng: null,
+    courtsCount: null,
+    status: 'pending' as const,
+  };
+  return runTransaction(database, async ({ transaction }) => {
+    // The lock serializes this author's suggestions with each other and with account deletion.
+    const lock = transaction.LOCK.NO_KEY_UPDATE;
+    const author = await database.User.findByPk(authorId, { transaction, lock });
+    if (!author) throw createUnauthorizedError();
+
+    const row = { ...fields, addedBy: authorId };
+    const storedCourt = await database.Court.findOne({ where: row, transaction });
+    if (storedCourt) return { ...fields, id: storedCourt.id, distanceKm: null };
+
+    const id = randomUUID();
+    await database.Court.create(
+      {
+        ...row,
+        ...buildSearchColumns({ ...suggestion, locality: null, regionName: null }),
+        id,
+        sourceIds: [`suggestion:${id}`],
+        hasGeneratedName: false,
+      },
+      { transaction },
+    );
+    return { ...fields, id, distanceKm: null };
+  });
+}
