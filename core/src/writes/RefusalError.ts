@@ -30,3 +30,6 @@ export function createMissingRecordError(recordName: string, field: string): Ref
   const message = `This needs a ${recordName} that couldn’t be found.`;
   return new RefusalError({ status: 424, error: 'missing_record', message, field });
 }
+
+/** The error code of `/history` for a cursor that it cannot continue from. */
+export const INVALID_CURSOR = 'invalid_cursor';

@@ -61,3 +61,9 @@ export function assertPlayedWithAllowed(
     field: 'playedWithUserId',
   });
 }
+
+/** A newly verified contact links an unlinked partner, and an e-mail wins over another's phone. */
+export function isReplacedByLink(stored: PartnerLink, link: PartnerLink): boolean {
+  if (stored.linkedUserId === link.linkedUserId) return false;
+  return !stored.linkSource || (stored.linkSource === 'phone' && link.linkSource === 'email');
+}
