@@ -1,5 +1,6 @@
 import { request as sendRequest } from 'node:http';
 
+import { seedSampleCourts } from '@dinkbook/dev/server/sampleCourts';
 import express, { type RequestHandler } from 'express';
 
 import { listenOnLoopback, startTestServer } from '../../support/testServer';
@@ -32,6 +33,7 @@ function createProxy(targetUrl: string): RequestHandler {
 /** Starts the real server on a throwaway database, and serves a web export with it at `appUrl`. */
 export async function startAppServer(exportDirectory: string, serverOptions = {}) {
   const server = await startTestServer({ clock: createOffsetClock(), ...serverOptions });
+  await seedSampleCourts(server.database);
   const site = await listenOnLoopback(
     express()
       .use('/api', createProxy(server.url))
