@@ -45,36 +45,25 @@ function mergeParticipants(
   return mergedParticipants;
 }
 
-function createSingleOuting(entry: HistoryEntry): Outing {
-  const firstEntry = entry.isCountedOnce ? { ...entry, isCountedOnce: false } : entry;
-  const entries = [firstEntry];
-  return {
-    entries,
-    firstEntry,
-    creditedEntries: entries,
-    dayIndex: getDayIndex(entry.start),
-    monthIndex: entry.monthIndex,
-    durationMin: entry.session.durationMin,
-    participants: entry.participants,
-    sets: entry.sets,
-  };
+function setCountedOnce(entry: HistoryEntry, isCountedOnce: boolean): HistoryEntry {
+  return entry.isCountedOnce === isCountedOnce ? entry : { ...entry, isCountedOnce };
 }
 
 function createOuting(group: readonly HistoryEntry[], viewerId: string): Outing {
-  const firstEntry = group[group.length - 1];
+  const isMerged = group.length > 1;
+  const entries = group.map((entry) => setCountedOnce(entry, isMerged));
+  const firstEntry = entries[entries.length - 1];
   if (!firstEntry) throw new Error('group must contain at least one entry');
-  if (group.length === 1) return createSingleOuting(firstEntry);
-  const entries = group.map((entry) => ({ ...entry, isCountedOnce: true }));
-  const creditedEntries = selectCreditedEntries(entries, viewerId);
+  const creditedEntries = isMerged ? selectCreditedEntries(entries, viewerId) : entries;
   return {
     entries,
     firstEntry,
     creditedEntries,
     dayIndex: getDayIndex(firstEntry.start),
     monthIndex: firstEntry.monthIndex,
-    durationMin: Math.max(...entries.map((entry) => entry.session.durationMin)),
-    participants: mergeParticipants(entries, creditedEntries),
-    sets: sumSets(creditedEntries),
+    durationMin: entries.reduce((max, entry) => Math.max(max, entry.session.durationMin), 0),
+    participants: isMerged ? mergeParticipants(entries, creditedEntries) : firstEntry.participants,
+    sets: isMerged ? sumSets(creditedEntries) : firstEntry.sets,
   };
 }
 
