@@ -1,5 +1,7 @@
 import { acquireAdvisoryLock, queryRows, type TransactionScope } from '../db/queries';
 
+const LOCK_COURTS_SQL = 'SELECT id FROM courts WHERE id = ANY($courtIds) FOR UPDATE';
+
 const COPY_NAMES_SQL = `
   UPDATE sessions SET court_text = courts.name
   FROM courts
@@ -12,9 +14,10 @@ export async function copyCourtNamesToSessions(
   courtIds: string[],
 ): Promise<string[]> {
   if (courtIds.length === 0) return [];
-  // Every session write and every new link takes this lock, so none can add a session or a
-  // viewer between this update and the commit.
+  // Until the commit, the first lock keeps a new link from adding a viewer, and the second, which
+  // conflicts with foreign key checks, keeps a write from adding a session at these courts.
   await acquireAdvisoryLock(scope, 'links', 'exclusive');
+  await queryRows(scope, LOCK_COURTS_SQL, { courtIds });
   const sessions = await queryRows<{ id: string }>(scope, COPY_NAMES_SQL, { courtIds });
   return sessions.map((session) => session.id);
 }
