@@ -1,3 +1,4 @@
+export * from './casualSets';
 export * from './contacts';
 export * from './courts';
 export * from './limits';

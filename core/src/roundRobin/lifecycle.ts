@@ -112,6 +112,20 @@ export function recordScore(
   };
 }
 
+/** Restores one match's score, and the duration, to their values in `previous`. */
+export function revertScore(
+  session: RoundRobinPayload,
+  matchId: string,
+  previous: Pick<RoundRobinPayload, 'durationMin' | 'roundRobin'>,
+): RoundRobinPayload {
+  const { matches, lastScoredAt } = previous.roundRobin;
+  const previousScore = matches.filter(isScored).find((match) => match.id === matchId) ?? null;
+  return {
+    ...updateRoundRobin(correctScore(session, matchId, previousScore), { lastScoredAt }),
+    durationMin: previous.durationMin,
+  };
+}
+
 /**
  * Drops the rounds without a score, then marks the round robin finished, or abandoned when a
  * remaining match is unscored. Returns null when no match is scored: the session is discarded.

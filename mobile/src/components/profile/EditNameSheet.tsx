@@ -1,0 +1,46 @@
+import { nameSchema } from '@dinkbook/core';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+
+import { useAccount } from '../../context/appContexts';
+import { useUser } from '../../hooks/useAccountSelector';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { Button } from '../ui/Button';
+import { FormTextField, NAME_INPUT_PROPS } from '../ui/FormTextField';
+import { Sheet, useCloseSheet } from '../ui/Sheet';
+
+const resolver = yupResolver(object({ displayName: nameSchema }));
+
+function NameForm() {
+  const { actions } = useAccount();
+  const closeSheet = useCloseSheet();
+  const form = useForm({ defaultValues: { displayName: useUser().displayName ?? '' }, resolver });
+  const submit = useFormSubmit(
+    form,
+    (values) => actions.updateUser(values).then(closeSheet),
+    'displayName',
+  );
+  return (
+    <>
+      <FormTextField
+        {...NAME_INPUT_PROPS}
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        helpText="The people you play with see this."
+        autoFocus
+        onSubmitEditing={submit.run}
+      />
+      <Button label="Save" onPress={submit.run} />
+    </>
+  );
+}
+
+export function EditNameSheet({ onClose }: { onClose: () => void }) {
+  return (
+    <Sheet title="Display name" hasForm onClose={onClose}>
+      <NameForm />
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import { View, type ViewProps } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import { formatBye, formatMatchLabel, selectPeople } from '../../format/roundRobin';
+import { joinDetails } from '../../format/text';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { AppText } from '../ui/AppText';
+import { AvatarStack } from '../ui/Avatar';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { layout } from '../ui/layout';
+import { Touchable } from '../ui/Touchable';
+import { formatWinLabel, type MatchProps } from './MatchRow';
+import type { MatchSide } from './matchSides';
+import { SideLabel } from './SideLabel';
+
+function SideBox({ side, ...matchProps }: MatchProps & { side: MatchSide }) {
+  const styles = useStyles();
+  const { match, people, onSelect } = matchProps;
+  const sidePeople = selectPeople(match[side], people);
+  const content = (
+    <>
+      <AvatarStack people={sidePeople} size={42} surfaceColor="fill" />
+      <SideLabel people={sidePeople} />
+    </>
+  );
+  if (!onSelect) return <View style={styles.sideBox}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={formatWinLabel(matchProps, side)}
+      onPress={() => onSelect({ matchId: match.id, winningSide: side })}
+      style={styles.sideBox}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+export function CurrentMatchCard({
+  onLayout,
+  ...matchProps
+}: MatchProps & Pick<ViewProps, 'onLayout'>) {
+  const styles = useStyles();
+  const { match, people, onSelect } = matchProps;
+  const bye = formatBye(match, people);
+  return (
+    <Card
+      role="group"
+      aria-label={formatMatchLabel(match, people)}
+      onLayout={onLayout}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        <AppText variant="heading" isDense>
+          {joinDetails(`Match ${match.order}`, onSelect && 'Who won?')}
+        </AppText>
+        <Badge label={bye ?? 'On court'} tone="primary" />
+      </View>
+      <View style={styles.sides}>
+        <SideBox {...matchProps} side="sideA" />
+        <AppText variant="caption" color="muted" isDense style={styles.versus}>
+          vs
+        </AppText>
+        <SideBox {...matchProps} side="sideB" />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: 10, padding: spacing.medium, borderWidth: 2, borderColor: colors.primary },
+  header: { ...layout.wrap, justifyContent: 'space-between' },
+  sides: { flexDirection: 'row', gap: spacing.small },
+  versus: { alignSelf: 'center' },
+  sideBox: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.tiny,
+    minHeight: 104,
+    padding: spacing.small,
+    borderRadius: radii.button,
+    backgroundColor: colors.fill,
+  },
+}));

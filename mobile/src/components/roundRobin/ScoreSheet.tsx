@@ -1,0 +1,76 @@
+import { isScored, type Match, type MatchScore } from '@dinkbook/core';
+import { useState } from 'react';
+
+import { useAdapters } from '../../context/appContexts';
+import type { PeopleByPlayerId } from '../../format/roundRobin';
+import { useAction } from '../../hooks/useAction';
+import { Button } from '../ui/Button';
+import { Sheet, useCloseSheet } from '../ui/Sheet';
+import type { MatchSelection } from './matchSides';
+import { QuickScoreForm } from './QuickScoreForm';
+import { TypedScoreForm } from './TypedScoreForm';
+
+interface ScoreEditorProps {
+  selection: MatchSelection;
+  people: PeopleByPlayerId;
+  canClear: boolean;
+  /** Receives null to clear the score. */
+  onSave: (match: Match, score: MatchScore | null) => Promise<void>;
+}
+
+function ScoreEditor({
+  match,
+  selection,
+  people,
+  canClear,
+  onSave,
+}: ScoreEditorProps & { match: Match }) {
+  const { haptics } = useAdapters();
+  const closeSheet = useCloseSheet();
+  const [isTyping, setIsTyping] = useState(false);
+  // Read once, so the sheet keeps its height while it closes after a first score.
+  const [showsClearButton] = useState(canClear && isScored(match));
+  const saveScore = useAction(async (score: MatchScore | null) => {
+    await onSave(match, score);
+    haptics.playImpact();
+    closeSheet();
+  });
+  const formProps = {
+    match,
+    people,
+    onSubmit: saveScore.run,
+    onSwitchMode: () => setIsTyping(!isTyping),
+  };
+  return (
+    <>
+      {isTyping ? (
+        <TypedScoreForm {...formProps} />
+      ) : (
+        <QuickScoreForm {...formProps} initialWinningSide={selection.winningSide} />
+      )}
+      {showsClearButton && (
+        <Button
+          label="Clear score"
+          variant="destructive"
+          isCompact
+          onPress={() => saveScore.run(null)}
+        />
+      )}
+    </>
+  );
+}
+
+interface ScoreSheetProps extends ScoreEditorProps {
+  matches: readonly Match[];
+  onClose: () => void;
+}
+
+export function ScoreSheet({ matches, onClose, ...editorProps }: ScoreSheetProps) {
+  const match = matches.find(({ id }) => id === editorProps.selection.matchId);
+  if (!match) return null;
+  return (
+    <Sheet title={`Match ${match.order}`} onClose={onClose}>
+      <ScoreEditor {...editorProps} match={match} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,140 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useMemo, useRef } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+
+import { useAdapters } from '../../context/appContexts';
+import { joinDetails } from '../../format/text';
+import { useUser } from '../../hooks/useAccountSelector';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { PartnerPicker } from '../partners/PartnerPicker';
+import { Button } from '../ui/Button';
+import { CardList } from '../ui/Card';
+import { ErrorText } from '../ui/ErrorText';
+import { StackHeader } from '../ui/Header';
+import { SwitchRow } from '../ui/ListRow';
+import { Screen, ScrollBody } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { ShortcutCard } from '../ui/ShortcutCard';
+import { CourtPicker } from './CourtPicker';
+import { DurationField } from './DurationField';
+import { SameOutingNotice } from './SameOutingNotice';
+import { createSessionFormSchema, type SessionFormValues } from './sessionFormValues';
+import type { SessionTemplate } from './sessionTemplates';
+import { SetsField } from './SetsField';
+import { StartField } from './StartField';
+
+interface SessionFormProps {
+  title: string;
+  sessionId: string;
+  /** A round robin's players and sets come from its matches, so the form omits them. */
+  isRoundRobin?: boolean;
+  defaultValues: SessionFormValues;
+  template?: SessionTemplate;
+  onSave: (values: SessionFormValues) => Promise<void>;
+  onSaved: () => void;
+}
+
+export function SessionForm({
+  title,
+  sessionId,
+  isRoundRobin = false,
+  defaultValues,
+  template,
+  onSave,
+  onSaved,
+}: SessionFormProps) {
+  const { clock, health } = useAdapters();
+  const { healthSync } = useUser();
+  const scrollRef = useRef<ScrollView>(null);
+  const resolver = useMemo(() => yupResolver(createSessionFormSchema(clock)), [clock]);
+  const form = useForm<SessionFormValues>({ defaultValues, resolver });
+  const { control, formState } = form;
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const submit = useFormSubmit(form, async (values) => {
+    await onSave(values);
+    disableDiscardGuard();
+    onSaved();
+  });
+
+  function applyTemplate({ court, partnerIds, durationMin }: SessionTemplate) {
+    const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+    form.setValue('court', court, options);
+    form.setValue('partnerIds', partnerIds, options);
+    form.setValue('durationMin', durationMin, options);
+  }
+
+  const footer = (
+    <>
+      {!isRoundRobin && <SameOutingNotice control={control} sessionId={sessionId} />}
+      <ErrorText message={formState.errors.root?.message} />
+      <Button label="Save" onPress={submit.run} />
+    </>
+  );
+
+  return (
+    <Screen header={<StackHeader title={title} isModal />} footer={footer}>
+      <ScrollBody scrollRef={scrollRef}>
+        {template && (
+          <ShortcutCard
+            icon="repeat"
+            title="Same as last time"
+            detail={joinDetails(
+              template.court.courtText,
+              template.partnerNames.join(', '),
+              `${template.durationMin} min`,
+            )}
+            onPress={() => applyTemplate(template)}
+          />
+        )}
+        <Section title="Court">
+          <Controller
+            control={control}
+            name="court"
+            render={({ field }) => (
+              <CourtPicker
+                value={field.value}
+                onChange={field.onChange}
+                error={formState.errors.court?.courtText?.message}
+              />
+            )}
+          />
+        </Section>
+        {!isRoundRobin && (
+          <Section title="Partners">
+            <Controller
+              control={control}
+              name="partnerIds"
+              render={({ field }) => (
+                <PartnerPicker selectedIds={field.value} onChange={field.onChange} />
+              )}
+            />
+            <ErrorText message={formState.errors.partnerIds?.message} />
+          </Section>
+        )}
+        <DurationField control={control} />
+        <StartField control={control} />
+        {!isRoundRobin && (
+          <SetsField control={control} onRevealOpponents={() => scrollRef.current?.scrollToEnd()} />
+        )}
+        {health && healthSync && (
+          <CardList>
+            <Controller
+              control={control}
+              name="savesToHealth"
+              render={({ field }) => (
+                <SwitchRow
+                  title="Save this one to Health"
+                  subtitle="Turn off if your watch recorded it."
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+          </CardList>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { Component, type PropsWithChildren } from 'react';
+
+import { FailureScreen } from '../screens/FailureScreen';
+
+export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override render() {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <FailureScreen
+        title="Something went wrong"
+        message="Everything you saved is safe."
+        onRetry={() => this.setState({ hasError: false })}
+      />
+    );
+  }
+}

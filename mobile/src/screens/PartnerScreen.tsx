@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+
+import { PartnerEditor } from '../components/partners/PartnerEditor';
+import { usePartners } from '../hooks/useAccountSelector';
+import type { ScreenProps } from '../navigation/routes';
+
+export function PartnerScreen({ navigation, route }: ScreenProps<'Partner'>) {
+  const partner = usePartners().find(({ id }) => id === route.params.partnerId);
+
+  // The partner was deleted on another device, or its refused write was discarded.
+  useEffect(() => {
+    if (!partner) navigation.popTo('Partners');
+  }, [partner, navigation]);
+
+  return partner ? <PartnerEditor partner={partner} /> : null;
+}
