@@ -1,0 +1,256 @@
+import { DAY_MS, FORMER_PARTNER_NAME, PARTNER_NAME_TAKEN, ROUND_ROBIN_ENDED } from '@dinkbook/core';
+import { describe, expect, it } from 'vitest';
+
+import { createDelete, createPut } from '../support/apiClient';
+import { buildPartner, finishRoundRobin } from '../support/apiClientPayloads';
+import { dropResponse } from '../support/testDeviceNetwork';
+import {
+  addPartner,
+  editSession,
+  findKeys,
+  getIds,
+  logSession,
+  scoreMatch,
+  setUpServer,
+  startRoundRobin,
+} from './harness';
+
+const { createSignedInDevice } = setUpServer();
+
+/** Two offline devices each add a "Dana" and play with her. The phone syncs first. */
+async function createNameClash(refusedPartnerFields = {}) {
+  const phone = await createSignedInDevice();
+  const tablet = await createSignedInDevice({ email: phone.email });
+  const existing = await addPartner(phone, { name: 'Dana' });
+  const phoneSession = await logSession(phone, [existing.id]);
+  const refused = await addPartner(tablet, { name: 'dana', ...refusedPartnerFields });
+  const waitingSession = await startRoundRobin(tablet, [refused.id]);
+  await phone.sync();
+  await tablet.sync();
+  return { tablet, existing, refused, phoneSession, waitingSession };
+}
+
+async function findServerSession({ api }, sessionId: string) {
+  return (await api.pull()).sessions.find(({ id }) => id === sessionId);
+}
+
+async function discardOnlyRefusedWrite(device) {
+  const { refusedWrites } = device.getSnapshot();
+  expect(refusedWrites).toHaveLength(1);
+  await device.account.actions.discardRefusedWrite(refusedWrites[0].write.id);
+}
+
+describe('a clash of partner names', () => {
+  it('worked case 13: both sessions survive a restart, and the clash is flagged', async () => {
+    const { tablet, refused, phoneSession, waitingSession } = await createNameClash();
+
+    await tablet.launch();
+
+    const { endedSessions, activeRoundRobins, syncStates } = tablet.getSnapshot();
+    expect(getIds(endedSessions)).toEqual([phoneSession.id]);
+    expect(getIds(activeRoundRobins)).toEqual([waitingSession.id]);
+    expect(syncStates.get(refused.id)).toMatchObject({ refusal: { error: PARTNER_NAME_TAKEN } });
+    expect(syncStates.get(waitingSession.id)).toEqual({ status: 'pending' });
+  });
+
+  it('worked case 13: a rename lets the waiting session through', async () => {
+    const { tablet, refused, waitingSession } = await createNameClash();
+
+    await addPartner(tablet, { ...refused, name: 'Dana K' });
+    await tablet.sync();
+
+    expect((await findServerSession(tablet, waitingSession.id)).players[1].name).toBe('Dana K');
+    expect([...findKeys(tablet, '/writes/'), ...findKeys(tablet, '/refusals/')]).toEqual([]);
+  });
+
+  it('worked case 13: using the existing partner moves the waiting session', async () => {
+    const { tablet, existing, refused, waitingSession } = await createNameClash();
+    await tablet.launch();
+
+    await tablet.account.actions.replaceRefusedPartner(refused.id, existing.id);
+    const shownPlayers = tablet.account.store.getSession(waitingSession.id).players;
+    await tablet.sync();
+
+    expect(shownPlayers[1]).toMatchObject({ partnerId: existing.id, name: 'Dana' });
+    expect((await findServerSession(tablet, waitingSession.id)).players).toEqual(shownPlayers);
+    expect(tablet.getSnapshot().syncStates.size).toBe(0);
+  });
+
+  it('gives the existing partner the e-mail that was typed for the refused one', async () => {
+    const dana = await createSignedInDevice();
+    const { tablet, existing, refused } = await createNameClash({ email: dana.email });
+
+    await tablet.account.actions.replaceRefusedPartner(refused.id, existing.id);
+    await tablet.sync();
+
+    expect((await dana.api.pull()).sessions).toHaveLength(2);
+  });
+
+  it('leaves one row in a casual session that named both partners', async () => {
+    const { tablet, existing, refused } = await createNameClash();
+    const { id } = await logSession(tablet, [existing.id, refused.id]);
+
+    await tablet.account.actions.replaceRefusedPartner(refused.id, existing.id);
+    await tablet.sync();
+
+    const { players } = await findServerSession(tablet, id);
+    expect(players.map(({ partnerId }) => partnerId)).toEqual([null, existing.id]);
+  });
+
+  it('refuses to use the existing partner when both are in one round robin', async () => {
+    const { tablet, existing, refused } = await createNameClash();
+    await startRoundRobin(tablet, [existing.id, refused.id]);
+
+    const replacing = tablet.account.actions.replaceRefusedPartner(refused.id, existing.id);
+
+    await expect(replacing).rejects.toThrow('Rename this one instead');
+  });
+
+  it('syncs the waiting session with a former partner after Discard', async () => {
+    const { tablet, waitingSession } = await createNameClash();
+
+    await discardOnlyRefusedWrite(tablet);
+    await tablet.sync();
+
+    const { players } = await findServerSession(tablet, waitingSession.id);
+    expect(players[1].name).toBe(FORMER_PARTNER_NAME);
+    expect(tablet.getSnapshot().syncStates.size).toBe(0);
+  });
+
+  it('sends only the writes that do not depend on the refused partner', async () => {
+    const { tablet } = await createNameClash();
+    const { id } = await logSession(tablet);
+    tablet.network.requests.length = 0;
+
+    await tablet.sync();
+
+    expect(tablet.network.getPushedBatches()).toMatchObject([[{ payload: { id } }]]);
+  });
+
+  it('lets a session through once the refused partner is taken out of it', async () => {
+    const { tablet, refused } = await createNameClash();
+    const session = await logSession(tablet, [refused.id]);
+    await tablet.launch();
+
+    await editSession(tablet, session.id, { players: session.players.slice(0, 1) });
+    await tablet.sync();
+
+    expect((await findServerSession(tablet, session.id)).players).toHaveLength(1);
+  });
+
+  it('keeps the link of a partner added from a shared session through a rename', async () => {
+    const [creator, viewer] = [await createSignedInDevice(), await createSignedInDevice()];
+    await logSession(creator, [(await addPartner(creator, { email: viewer.email })).id]);
+    await creator.sync();
+    const { id } = await addPartner(viewer, { name: 'Alex', playedWithUserId: creator.userId });
+    await viewer.api.save(createPut('partners', buildPartner({ name: 'Alex' })));
+    await viewer.sync();
+
+    await addPartner(viewer, { id, name: 'Alex R' });
+    await viewer.sync();
+
+    expect((await viewer.api.pull()).partners).toContainEqual(
+      expect.objectContaining({ name: 'Alex R', linkedUserId: creator.userId }),
+    );
+  });
+
+  it('does not let a repeated request undo the rename that followed a clash', async () => {
+    const device = await createSignedInDevice();
+    const existing = buildPartner({ name: 'Dana' });
+    await device.api.save(createPut('partners', existing));
+    const partner = await addPartner(device, { name: 'Dana' });
+    await addPartner(device, { ...partner, name: 'Dana K' });
+    device.network.interceptOnce('/sync', dropResponse);
+
+    await device.account.sync.syncNow();
+    await device.api.save(createDelete('partners', existing.id));
+    await device.sync();
+
+    expect(device.getSnapshot().partners).toMatchObject([{ name: 'Dana K' }]);
+  });
+});
+
+describe('an edit that the server finds invalid', () => {
+  async function createRefusedEdit() {
+    const device = await createSignedInDevice();
+    const session = await logSession(device);
+    await device.sync();
+    device.setOnline(false);
+    device.clock.advanceTime(DAY_MS);
+    const futureStart = new Date(device.clock.getNowMs()).toISOString();
+    await editSession(device, session.id, { startedAt: futureStart, durationMin: 90 });
+    await device.sync();
+    return { device, session };
+  }
+
+  it('stays visible, flagged with the reason', async () => {
+    const { device, session } = await createRefusedEdit();
+
+    expect(device.account.store.getSession(session.id).durationMin).toBe(90);
+    expect(device.getSnapshot().refusedWrites).toMatchObject([{ refusal: { field: 'startedAt' } }]);
+  });
+
+  it('is replaced by its fix', async () => {
+    const { device, session } = await createRefusedEdit();
+
+    await editSession(device, session.id, { startedAt: session.startedAt });
+    expect(device.getSnapshot().refusedWrites).toEqual([]);
+    await device.sync();
+
+    expect((await findServerSession(device, session.id)).durationMin).toBe(90);
+  });
+
+  it('gives way to the server copy for good after Discard', async () => {
+    const { device, session } = await createRefusedEdit();
+
+    await discardOnlyRefusedWrite(device);
+    await device.launch();
+
+    expect(device.account.store.getSession(session.id).durationMin).toBe(session.durationMin);
+    expect(device.getSnapshot().syncStates.size).toBe(0);
+  });
+});
+
+describe('a change that another device has overtaken', () => {
+  async function createSyncedRoundRobin() {
+    const device = await createSignedInDevice();
+    const session = await startRoundRobin(device);
+    await device.sync();
+    return { device, session };
+  }
+
+  it('removes a deleted session, and lists the reason', async () => {
+    const { device, session } = await createSyncedRoundRobin();
+    await scoreMatch(device, session.id, 0);
+
+    await device.api.save(createDelete('sessions', session.id));
+    await device.sync();
+
+    expect(device.account.store.getSession(session.id)).toBeUndefined();
+    expect(device.getSnapshot().refusedWrites).toMatchObject([{ refusal: { status: 410 } }]);
+  });
+
+  it('shows an ended round robin as ended, flagged with the reason', async () => {
+    const { device, session } = await createSyncedRoundRobin();
+    await scoreMatch(device, session.id, 0);
+
+    await device.api.save(createPut('sessions', finishRoundRobin(session)));
+    await device.sync();
+
+    expect(device.getSnapshot()).toMatchObject({
+      activeRoundRobins: [],
+      endedSessions: [{ id: session.id }],
+      refusedWrites: [{ refusal: { error: ROUND_ROBIN_ENDED } }],
+    });
+  });
+
+  it('silently drops the viewer’s flags for a deleted session', async () => {
+    const { device, session } = await createSyncedRoundRobin();
+    await device.account.actions.updateViewerSessionState({ sessionId: session.id, hidden: true });
+
+    await device.api.save(createDelete('sessions', session.id));
+    await device.sync();
+
+    expect(device.getSnapshot().syncStates.size).toBe(0);
+  });
+});
