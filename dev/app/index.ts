@@ -6,15 +6,15 @@ import { registerRootComponent } from 'expo';
 
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { browserHealth } from './browserHealth';
 import { browserLinks } from './browserLinks';
 import { browserLocation } from './browserLocation';
 import { readBrowserRegion } from './browserRegion';
 import { browserSharing } from './browserSharing';
 import { browserStorage, browserTokenStore } from './browserStorage';
 import { createBrowserId } from './createBrowserId';
+import { createSimulatedHealth } from './createSimulatedHealth';
 import { DevicePanel } from './DevicePanel';
-import { DEVICE_PANEL_PATH } from './deviceState';
+import { DEVICE_PANEL_PATH, readDeviceState, updateDeviceState } from './deviceState';
 import { noopNotifier } from './noopNotifier';
 
 /** `npm run dev` serves the API on a second port. A static export is served beside it. */
@@ -33,7 +33,7 @@ function createBrowserApp() {
     appLifecycle: deviceAppLifecycle,
     clock: systemClock,
     createId: createBrowserId,
-    health: browserHealth,
+    health: createSimulatedHealth(readDeviceState, updateDeviceState),
     notifier: noopNotifier,
     appleSignIn: null,
     location: browserLocation,

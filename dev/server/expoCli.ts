@@ -16,7 +16,7 @@ export function spawnExpoCli(
   environment: Record<string, string> = {},
 ): ChildProcessByStdio<null, Readable, Readable> {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
-    cwd: path.join(__dirname, '..'),
+    cwd: path.dirname(require.resolve('@dinkbook/dev/package.json')),
     env: { ...process.env, ...LOCAL_ONLY_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

@@ -54,8 +54,10 @@ export function createWorkoutReconciler(
 
   async function reconcileAll(): Promise<boolean> {
     journal ??= await loadWorkoutJournal(storage, userId);
-    for (const sessionId of journal.entries.keys()) {
-      if (!store.getSession(sessionId)) addChange({ sessionId, needsFirstWorkout: false });
+    for (const [sessionId, { workoutId, pendingInterval }] of journal.entries) {
+      if (pendingInterval || workoutId !== store.getSession(sessionId)?.healthWorkoutId) {
+        addChange({ sessionId, needsFirstWorkout: false });
+      }
     }
 
     const context = { userId, health, journal, publishWorkout };
