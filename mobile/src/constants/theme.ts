@@ -79,13 +79,14 @@ export const heroGradient = ['#0D47A1', '#1565C0', '#0F766E'] as const;
 
 export const avatarColors = [
   '#BE185D',
-  '#4338CA',
-  '#047857',
-  '#0E7490',
   '#7C3AED',
+  '#047857',
   '#C2410C',
+  '#0E7490',
   '#A16207',
-  '#A21CAF',
+  '#4338CA',
+  '#B91C1C',
+  '#4D7C0F',
 ];
 
 export const spacing = { tiny: 4, small: 8, medium: 12, gutter: 16, large: 24 };

@@ -45,6 +45,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         name="email"
         label="E-mail"
         helpText="Use the one your partners know. No password needed."
+        placeholder="you@example.com"
         autoComplete="email"
         enterKeyHint="send"
         onSubmitEditing={submit.run}

@@ -4,6 +4,7 @@ import { spacing } from '../../constants/theme';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout } from '../ui/layout';
+import { CourtIllustration } from './CourtIllustration';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
   { icon: 'trophy', text: 'Round robins with live standings' },
@@ -14,6 +15,7 @@ const BENEFITS: { icon: IconName; text: string }[] = [
 export function WelcomeHero() {
   return (
     <View style={styles.hero}>
+      <CourtIllustration />
       <AppText variant="title" color="onHero" style={styles.headline}>
         One keeps score.{'\n'}Everyone gets the credit.
       </AppText>
@@ -30,6 +32,6 @@ export function WelcomeHero() {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: spacing.medium, paddingTop: 56, paddingBottom: spacing.medium },
-  headline: { marginBottom: spacing.small },
+  hero: { flexGrow: 1, gap: spacing.medium, paddingBottom: spacing.tiny },
+  headline: { marginVertical: spacing.tiny },
 });

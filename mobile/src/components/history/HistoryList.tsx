@@ -75,7 +75,7 @@ export function HistoryList({ months, emptyState }: HistoryListProps) {
       // By default a new first item is inserted above the viewport, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={styles.item}>{emptyState}</View>}
       contentContainerStyle={styles.content}
     />
   );

@@ -75,10 +75,9 @@ const useStyles = createThemedStyles((colors) => ({
   sideBox: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.tiny,
-    minHeight: 104,
-    padding: spacing.small,
+    paddingHorizontal: spacing.tiny,
+    paddingVertical: 14,
     borderRadius: radii.button,
     backgroundColor: colors.fill,
   },

@@ -79,6 +79,7 @@ export function MatchRow(matchProps: MatchProps) {
   const styles = useStyles();
   const { match, people, onSelect } = matchProps;
   const bye = isScored(match) ? null : formatBye(match, people);
+  const hasSideButtons = onSelect !== undefined && !isScored(match);
   const editScore =
     onSelect && isScored(match)
       ? () => onSelect({ matchId: match.id, winningSide: getWinningSide(match) })
@@ -87,11 +88,11 @@ export function MatchRow(matchProps: MatchProps) {
     <Card
       role={editScore ? 'button' : 'group'}
       aria-label={formatMatchLabel(match, people)}
-      accessible={isScored(match) || !onSelect}
+      accessible={!hasSideButtons}
       onPress={editScore}
       style={styles.card}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, !hasSideButtons && styles.textRow]}>
         <AppText variant="caption" color="muted" align="center" isDense style={styles.order}>
           {match.order}
         </AppText>
@@ -117,14 +118,18 @@ export function MatchRow(matchProps: MatchProps) {
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 0, padding: spacing.tiny },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  textRow: { paddingRight: spacing.medium },
   order: { width: 28, marginRight: -spacing.small },
   side: {
     flex: 1,
     justifyContent: 'center',
     minHeight: 48,
-    paddingHorizontal: spacing.medium,
     borderRadius: radii.card - spacing.tiny,
   },
-  selectableSide: { minHeight: sizes.scoringTarget, backgroundColor: colors.fill },
+  selectableSide: {
+    minHeight: sizes.scoringTarget,
+    paddingHorizontal: spacing.medium,
+    backgroundColor: colors.fill,
+  },
   bye: { paddingLeft: 28, paddingVertical: 2 },
 }));

@@ -31,6 +31,7 @@ function PlayerRow({ session, player }: { session: Session; player: SessionPlaye
         !sets && 'Sets not entered',
       )}
       trailing={sets && <AppText variant="result">{formatRecord(sets)}</AppText>}
+      hasChevron={false}
       onPress={useOpenPerson(person)}
     />
   );

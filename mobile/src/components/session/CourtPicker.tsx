@@ -1,7 +1,8 @@
 import { getNameKey, listPlayedCourts, MAX_COURT_TEXT_LENGTH } from '@dinkbook/core';
 import { useMemo, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { filterByName } from '../../format/search';
 import { useCourtSearch } from '../../hooks/useCourtSearch';
 import { usePlayHistory } from '../../hooks/usePlayHistory';
@@ -10,13 +11,12 @@ import { AppText } from '../ui/AppText';
 import { CardList } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
-import { layout } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/TextField';
 import { NO_COURT } from './sessionTemplates';
 
 const RECENT_OUTING_COUNT = 200;
-const MAX_RECENT_COURTS = 3;
+const MAX_RECENT_COURTS = 6;
 const MAX_SEARCH_RESULTS = 4;
 
 interface CourtPickerProps {
@@ -31,10 +31,15 @@ export function CourtPicker({ value, onChange, error }: CourtPickerProps) {
   const [typedText, setTypedText] = useState('');
   const query = value.courtId === null && value.courtText === typedText ? typedText : '';
   const search = useCourtSearch({ q: query });
-  const recentCourts = useMemo(
-    () => listPlayedCourts({ outings: outings.slice(0, RECENT_OUTING_COUNT) }),
-    [outings],
-  );
+  // The court that the form opens with comes first, so it is visible without scrolling.
+  const [initialKey] = useState(() => getNameKey(value.courtText ?? ''));
+  const recentCourts = useMemo(() => {
+    const courts = listPlayedCourts({ outings: outings.slice(0, RECENT_OUTING_COUNT) });
+    return [
+      ...courts.filter(({ key }) => key === initialKey),
+      ...courts.filter(({ key }) => key !== initialKey),
+    ];
+  }, [outings, initialKey]);
 
   const pickedName = query === '' ? value.courtText : null;
   const pickedKey = pickedName && getNameKey(pickedName);
@@ -59,11 +64,18 @@ export function CourtPicker({ value, onChange, error }: CourtPickerProps) {
   return (
     <>
       {chips.length > 0 && (
-        <View style={layout.wrap}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.chipScroller}
+          contentContainerStyle={styles.chips}
+        >
           {chips.map(({ courtId, name, isSelected }) => (
             <Chip
               key={name}
               label={name}
+              style={styles.chip}
               isSelected={isSelected}
               leading={
                 <Icon
@@ -75,7 +87,7 @@ export function CourtPicker({ value, onChange, error }: CourtPickerProps) {
               onPress={() => pickCourt(isSelected ? NO_COURT : { courtId, courtText: name })}
             />
           ))}
-        </View>
+        </ScrollView>
       )}
       <SearchField
         label="Court"
@@ -110,3 +122,9 @@ export function CourtPicker({ value, onChange, error }: CourtPickerProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chipScroller: { marginHorizontal: -spacing.gutter },
+  chips: { gap: spacing.small, paddingHorizontal: spacing.gutter },
+  chip: { maxWidth: 260 },
+});

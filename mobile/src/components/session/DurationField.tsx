@@ -6,7 +6,6 @@ import { spacing } from '../../constants/theme';
 import { useNumberText } from '../../hooks/useNumberText';
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
-import { Section } from '../ui/Section';
 import { TextField } from '../ui/TextField';
 import type { SessionFormValues } from './sessionFormValues';
 
@@ -27,7 +26,7 @@ export function DurationField({ control }: { control: Control<SessionFormValues>
   }
 
   return (
-    <Section title="Duration">
+    <>
       <View role="radiogroup" aria-label="Duration" style={styles.chips}>
         {QUICK_DURATIONS_MIN.map((durationMin) => {
           const isSelected = !isCustom && durationMin === value;
@@ -61,7 +60,7 @@ export function DurationField({ control }: { control: Control<SessionFormValues>
           error={fieldState.error?.message}
         />
       )}
-    </Section>
+    </>
   );
 }
 

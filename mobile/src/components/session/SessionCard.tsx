@@ -23,7 +23,7 @@ interface SessionCardProps {
 }
 
 export const SessionCard = memo(function SessionCard({ entry, now }: SessionCardProps) {
-  const { session, people, sets, start } = entry;
+  const { session, people, sets } = entry;
   const navigation = useAppNavigation();
   const { region } = useAdapters();
   const viewerId = useAccountSelector(({ user }) => user.id);

@@ -1,8 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { useAdapters } from '../../context/appContexts';
 import { joinDetails } from '../../format/text';
 import { useUser } from '../../hooks/useAccountSelector';
@@ -47,7 +48,6 @@ export function SessionForm({
 }: SessionFormProps) {
   const { clock, health } = useAdapters();
   const { healthSync } = useUser();
-  const scrollRef = useRef<ScrollView>(null);
   const resolver = useMemo(() => yupResolver(createSessionFormSchema(clock)), [clock]);
   const form = useForm<SessionFormValues>({ defaultValues, resolver });
   const { control, formState } = form;
@@ -75,7 +75,7 @@ export function SessionForm({
 
   return (
     <Screen header={<StackHeader title={title} isModal />} footer={footer}>
-      <ScrollBody scrollRef={scrollRef}>
+      <ScrollBody contentContainerStyle={styles.content}>
         {template && (
           <ShortcutCard
             icon="repeat"
@@ -113,11 +113,11 @@ export function SessionForm({
             <ErrorText message={formState.errors.partnerIds?.message} />
           </Section>
         )}
-        <DurationField control={control} />
-        <StartField control={control} />
-        {!isRoundRobin && (
-          <SetsField control={control} onRevealOpponents={() => scrollRef.current?.scrollToEnd()} />
-        )}
+        <Section title="Duration and start">
+          <DurationField control={control} />
+          <StartField control={control} />
+        </Section>
+        {!isRoundRobin && <SetsField control={control} />}
         {health && healthSync && (
           <CardList>
             <Controller
@@ -138,3 +138,7 @@ export function SessionForm({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.medium },
+});

@@ -23,15 +23,12 @@ export function SetStepper({ outcome, value, onChange }: SetStepperProps) {
   const count = Math.floor(value || 0);
   return (
     <Card style={styles.card}>
-      <AppText variant="caption" color="muted" align="center">
-        {outcome === 'won' ? 'Won' : 'Lost'}
-      </AppText>
-      <View style={styles.controls}>
-        <IconButton
-          icon="remove"
-          label={`One fewer set ${outcome}`}
-          onPress={() => onChange(count > 0 ? count - 1 : null)}
-        />
+      <IconButton
+        icon="remove"
+        label={`One fewer set ${outcome}`}
+        onPress={() => onChange(count > 0 ? count - 1 : null)}
+      />
+      <View style={styles.value}>
         <TextInput
           {...numberText}
           aria-label={`Sets ${outcome}`}
@@ -40,23 +37,33 @@ export function SetStepper({ outcome, value, onChange }: SetStepperProps) {
           maxFontSizeMultiplier={maxFontScales.dense}
           style={styles.input}
         />
-        <IconButton
-          icon="add"
-          label={`One more set ${outcome}`}
-          onPress={() => onChange(Math.min(count + 1, MAX_SET_COUNT))}
-        />
+        <AppText
+          aria-hidden
+          variant="caption"
+          color="muted"
+          align="center"
+          isDense
+          style={styles.caption}
+        >
+          {outcome === 'won' ? 'Won' : 'Lost'}
+        </AppText>
       </View>
+      <IconButton
+        icon="add"
+        label={`One more set ${outcome}`}
+        onPress={() => onChange(Math.min(count + 1, MAX_SET_COUNT))}
+      />
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flex: 1, gap: 0, paddingHorizontal: 3, paddingTop: spacing.small, paddingBottom: 3 },
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  card: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 0, padding: spacing.tiny },
+  value: { flex: 1 },
+  caption: { marginTop: -10, pointerEvents: 'none' },
   input: {
     ...typography.figure,
-    flex: 1,
-    minWidth: sizes.touchTarget,
+    width: '100%',
     minHeight: sizes.touchTarget,
     padding: 0,
     textAlign: 'center',

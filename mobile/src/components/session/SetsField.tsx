@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,16 +11,7 @@ import { Section } from '../ui/Section';
 import { hasSets, type SessionFormValues } from './sessionFormValues';
 import { SetStepper } from './SetStepper';
 
-// Scrolling at once would move the steppers between two taps.
-const REVEAL_DELAY_MS = 1200;
-
-interface SetsFieldProps {
-  control: Control<SessionFormValues>;
-  /** Scrolls the opponents question into view. */
-  onRevealOpponents: () => void;
-}
-
-export function SetsField({ control, onRevealOpponents }: SetsFieldProps) {
+export function SetsField({ control }: { control: Control<SessionFormValues> }) {
   const won = useController({ control, name: 'setsWon' });
   const lost = useController({ control, name: 'setsLost' });
   const opponents = useController({ control, name: 'opponentIds' });
@@ -29,14 +19,6 @@ export function SetsField({ control, onRevealOpponents }: SetsFieldProps) {
   const pickedPartners = usePartners().filter((partner) => partnerIds.includes(partner.id));
   const asksForOpponents =
     pickedPartners.length > 0 && hasSets({ setsWon: won.field.value, setsLost: lost.field.value });
-  const hasEditedSets = won.fieldState.isDirty || lost.fieldState.isDirty;
-  const revealOpponents = useEffectEvent(onRevealOpponents);
-
-  useEffect(() => {
-    if (!asksForOpponents || !hasEditedSets) return;
-    const timeoutId = setTimeout(() => revealOpponents(), REVEAL_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [asksForOpponents, hasEditedSets, won.field.value, lost.field.value]);
 
   return (
     <>
@@ -47,24 +29,28 @@ export function SetsField({ control, onRevealOpponents }: SetsFieldProps) {
         </View>
         <ErrorText message={(won.fieldState.error ?? lost.fieldState.error)?.message} />
       </Section>
-      {asksForOpponents && (
-        <Section title="Who played against you?">
-          <View role="group" aria-label="Opponents" style={layout.wrap}>
-            <PartnerChips
-              partners={pickedPartners}
-              selectedIds={opponents.field.value}
-              onChange={opponents.field.onChange}
-            />
-          </View>
-          <AppText variant="help" color="muted">
-            Your wins count as their losses. Everyone else gets the session without sets.
-          </AppText>
-        </Section>
-      )}
+      <View style={pickedPartners.length > 0 && styles.opponentsArea}>
+        {asksForOpponents && (
+          <Section title="Who played against you?">
+            <View role="group" aria-label="Opponents" style={layout.wrap}>
+              <PartnerChips
+                partners={pickedPartners}
+                selectedIds={opponents.field.value}
+                onChange={opponents.field.onChange}
+              />
+            </View>
+            <AppText variant="help" color="muted">
+              Your wins count as their losses. Everyone else gets the session without sets.
+            </AppText>
+          </Section>
+        )}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Reserved in advance, so the question appears inside the viewport without moving the steppers.
+  opponentsArea: { minHeight: 60 },
   steppers: { flexDirection: 'row', gap: spacing.small },
 });

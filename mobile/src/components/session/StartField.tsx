@@ -16,7 +16,6 @@ import { Chip } from '../ui/Chip';
 import { ErrorText } from '../ui/ErrorText';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { Section } from '../ui/Section';
 import { applyPickerDate, setWallClock, toPickerDate } from './pickerTime';
 import { resolveStart, type SessionFormValues } from './sessionFormValues';
 
@@ -39,7 +38,7 @@ export function StartField({ control }: { control: Control<SessionFormValues> })
   }
 
   return (
-    <Section title="Started">
+    <>
       <View style={layout.wrap}>
         <Chip
           role="button"
@@ -61,6 +60,6 @@ export function StartField({ control }: { control: Control<SessionFormValues> })
         />
       )}
       <ErrorText message={fieldState.error?.message} />
-    </Section>
+    </>
   );
 }

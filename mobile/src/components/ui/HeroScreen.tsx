@@ -36,7 +36,7 @@ interface HeroScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'refr
   footer?: ReactNode;
 }
 
-/** A screen that starts with the gradient hero. Its header bar stays fixed while the hero scrolls. */
+/** A screen that starts with the gradient hero, which fills it when there are no children. */
 export function HeroScreen({
   hero,
   title,
@@ -50,6 +50,7 @@ export function HeroScreen({
   const paddingTop = useSafeAreaInsets().top + HEADER_BAR_HEIGHT;
   const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
+  const hasBody = children !== undefined;
   const headerBar = (
     <HeaderBar style={[styles.headerBar, isScrolled && { backgroundColor: colors.heroBar }]}>
       {leading}
@@ -74,12 +75,12 @@ export function HeroScreen({
           colors={heroGradient}
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 1 }}
-          style={[styles.hero, { paddingTop }]}
+          style={[styles.hero, hasBody ? styles.roundedHero : styles.fullHero, { paddingTop }]}
         >
-          <CourtLines />
+          {hasBody && <CourtLines />}
           {hero}
         </LinearGradient>
-        <View style={styles.body}>{children}</View>
+        {hasBody && <View style={styles.body}>{children}</View>}
       </ScrollBody>
     </Screen>
   );
@@ -108,15 +109,15 @@ export function HeroTitle({ emblem, title, subtitle }: HeroTitleProps) {
 
 const styles = StyleSheet.create({
   headerBar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  scrollContent: { paddingHorizontal: 0, paddingTop: 0 },
+  scrollContent: { flexGrow: 1, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
   hero: {
     gap: spacing.medium,
     paddingHorizontal: spacing.gutter,
     paddingBottom: 20,
-    borderBottomLeftRadius: radii.sheet,
-    borderBottomRightRadius: radii.sheet,
     overflow: 'hidden',
   },
+  roundedHero: { borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
+  fullHero: { flexGrow: 1 },
   courtLines: {
     position: 'absolute',
     top: -30,
@@ -126,5 +127,5 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '-18deg' }],
   },
   heroTitle: { alignItems: 'center', gap: spacing.tiny, marginTop: -28 },
-  body: { gap: spacing.gutter, paddingHorizontal: spacing.gutter },
+  body: { gap: spacing.gutter, paddingHorizontal: spacing.gutter, paddingBottom: spacing.large },
 });

@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { createRequiredContext } from '../../context/createRequiredContext';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { layout } from './layout';
+import { hideToast } from './toast';
 
 const [SetOverlayCountContext, useSetOverlayCount] =
   createRequiredContext<Dispatch<SetStateAction<number>>>('SetOverlayCountContext');
@@ -43,6 +44,8 @@ export function Overlay({ role, label, onRequestClose, children }: OverlayProps)
   // The portal host renders its portals as an array, so each needs a key.
   const portalKey = useId();
   useBackHandler(onRequestClose);
+  // An earlier toast would cover the overlay's controls.
+  useEffect(() => hideToast(), []);
   useEffect(() => {
     setOverlayCount((count) => count + 1);
     return () => setOverlayCount((count) => count - 1);

@@ -20,5 +20,5 @@ export function Wordmark() {
 }
 
 const styles = StyleSheet.create({
-  wordmark: { letterSpacing: -0.7 },
+  wordmark: { letterSpacing: -0.7, paddingVertical: 7 },
 });

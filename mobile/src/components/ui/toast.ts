@@ -18,6 +18,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showErrorToast(error: unknown): void {
   showToast(getErrorMessage(error), { isError: true });
 }
