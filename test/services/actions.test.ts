@@ -6,7 +6,7 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { buildCasualSession, finishRoundRobin } from '../support/apiClientPayloads';
 import {
-  addPartner,
+  savePartner,
   editSession,
   findKeys,
   getIds,
@@ -21,8 +21,8 @@ const { createSignedInDevice } = setUpServer();
 
 async function createSharedSession() {
   const [creator, viewer] = [await createSignedInDevice(), await createSignedInDevice()];
-  const linkedPartner = await addPartner(creator, { email: viewer.email });
-  const guest = await addPartner(creator);
+  const linkedPartner = await savePartner(creator, { email: viewer.email });
+  const guest = await savePartner(creator);
   const session = await logSession(creator, [linkedPartner.id, guest.id]);
   await creator.sync();
   await viewer.sync();
@@ -155,9 +155,9 @@ describe('a disk that refuses', () => {
 describe('partners', () => {
   it('refuses a name that differs only in case and spacing', async () => {
     const device = await createSignedInDevice();
-    await addPartner(device, { name: 'Dana' });
+    await savePartner(device, { name: 'Dana' });
 
-    await expect(addPartner(device, { name: ' dANA ' })).rejects.toMatchObject({
+    await expect(savePartner(device, { name: ' dANA ' })).rejects.toMatchObject({
       refusal: { error: PARTNER_NAME_TAKEN, field: 'name' },
     });
   });
@@ -165,20 +165,20 @@ describe('partners', () => {
   it('refuses the owner’s own e-mail', async () => {
     const device = await createSignedInDevice();
 
-    await expect(addPartner(device, { email: device.email.toUpperCase() })).rejects.toMatchObject({
+    await expect(savePartner(device, { email: device.email.toUpperCase() })).rejects.toMatchObject({
       refusal: { field: 'email' },
     });
   });
 
   it('syncs two names that were swapped offline', async () => {
     const device = await createSignedInDevice();
-    const first = await addPartner(device, { name: 'Dana' });
-    const second = await addPartner(device, { name: 'Sam' });
+    const first = await savePartner(device, { name: 'Dana' });
+    const second = await savePartner(device, { name: 'Sam' });
     await device.sync();
 
-    await addPartner(device, { ...first, name: 'Temporary' });
-    await addPartner(device, { ...second, name: 'Dana' });
-    await addPartner(device, { ...first, name: 'Sam' });
+    await savePartner(device, { ...first, name: 'Temporary' });
+    await savePartner(device, { ...second, name: 'Dana' });
+    await savePartner(device, { ...first, name: 'Sam' });
     await device.sync();
 
     const { partners } = await device.api.pull();
@@ -206,7 +206,7 @@ describe('partners', () => {
 describe('people', () => {
   it('refuses an alias between two people of one session', async () => {
     const device = await createSignedInDevice();
-    const [first, second] = [await addPartner(device), await addPartner(device)];
+    const [first, second] = [await savePartner(device), await savePartner(device)];
     await logSession(device, [first.id, second.id]);
 
     const joining = device.account.actions.createPersonAlias(first.id, second.id);
@@ -216,7 +216,7 @@ describe('people', () => {
 
   it('syncs an alias from a guest of a shared session', async () => {
     const { viewer, guest } = await createSharedSession();
-    const ownPartner = await addPartner(viewer);
+    const ownPartner = await savePartner(viewer);
 
     await viewer.account.actions.createPersonAlias(guest.id, ownPartner.id);
     await viewer.sync();

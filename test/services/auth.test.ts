@@ -6,7 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { createEmail, signUp } from '../support/apiClient';
 import { createPhone } from '../support/apiClientPayloads';
 import { dropRequest } from '../support/testDeviceNetwork';
-import { addPartner, getIds, logSession, setUpServer, waitUntil } from './harness';
+import { savePartner, getIds, logSession, setUpServer, waitUntil } from './harness';
 
 const { getServer, createDevice, createSignedInDevice } = setUpServer();
 
@@ -230,7 +230,7 @@ describe('verifying a contact', () => {
   it('pulls the sessions that the contact links', async () => {
     const [creator, device] = [await createSignedInDevice(), await createSignedInDevice()];
     const phone = createPhone();
-    const { id } = await logSession(creator, [(await addPartner(creator, { phone })).id]);
+    const { id } = await logSession(creator, [(await savePartner(creator, { phone })).id]);
     await creator.sync();
 
     await verifyPhone(device, phone);

@@ -42,7 +42,7 @@ export const getIds = (records) => records.map((record) => record.id).sort();
 export const waitUntil = (condition: () => unknown) =>
   vi.waitUntil(condition, { interval: 1, timeout: 20_000 });
 
-export async function addPartner(device, overrides = {}) {
+export async function savePartner(device, overrides = {}) {
   const partner = buildPartner(overrides);
   await device.account.actions.savePartner(partner);
   return partner;
@@ -57,7 +57,7 @@ export async function logSession(device, partnerIds = [], overrides = {}) {
 /** Adds new partners to `partnerIds` until there are three. */
 export async function startRoundRobin(device, partnerIds = []) {
   const allPartnerIds = [...partnerIds];
-  while (allPartnerIds.length < 3) allPartnerIds.push((await addPartner(device)).id);
+  while (allPartnerIds.length < 3) allPartnerIds.push((await savePartner(device)).id);
   const session = buildRoundRobin(device.userId, allPartnerIds);
   await device.account.actions.saveSession(session);
   return session;

@@ -5,7 +5,7 @@ import { createDelete, createPut } from '../support/apiClient';
 import { buildPartner, finishRoundRobin } from '../support/apiClientPayloads';
 import { dropResponse } from '../support/testDeviceNetwork';
 import {
-  addPartner,
+  savePartner,
   editSession,
   findKeys,
   getIds,
@@ -21,9 +21,9 @@ const { createSignedInDevice } = setUpServer();
 async function createNameClash(refusedPartnerFields = {}) {
   const phone = await createSignedInDevice();
   const tablet = await createSignedInDevice({ email: phone.email });
-  const existing = await addPartner(phone, { name: 'Dana' });
+  const existing = await savePartner(phone, { name: 'Dana' });
   const phoneSession = await logSession(phone, [existing.id]);
-  const refused = await addPartner(tablet, { name: 'dana', ...refusedPartnerFields });
+  const refused = await savePartner(tablet, { name: 'dana', ...refusedPartnerFields });
   const waitingSession = await startRoundRobin(tablet, [refused.id]);
   await phone.sync();
   await tablet.sync();
@@ -56,7 +56,7 @@ describe('a clash of partner names', () => {
   it('worked case 13: a rename lets the waiting session through', async () => {
     const { tablet, refused, waitingSession } = await createNameClash();
 
-    await addPartner(tablet, { ...refused, name: 'Dana K' });
+    await savePartner(tablet, { ...refused, name: 'Dana K' });
     await tablet.sync();
 
     expect((await findServerSession(tablet, waitingSession.id)).players[1].name).toBe('Dana K');
@@ -117,6 +117,21 @@ describe('a clash of partner names', () => {
     expect(tablet.getSnapshot().syncStates.size).toBe(0);
   });
 
+  it('keeps a partner whose refused rename is discarded before its creation is pulled', async () => {
+    const device = await createSignedInDevice();
+    await device.api.save(createPut('partners', buildPartner({ name: 'Dana' })));
+    const partner = await savePartner(device, { name: 'Dan' });
+    await logSession(device, [partner.id]);
+    await savePartner(device, { ...partner, name: 'Dana' });
+    device.network.interceptOnce('/history', dropResponse);
+    await device.account.sync.syncNow();
+    await device.launch();
+
+    await discardOnlyRefusedWrite(device);
+
+    expect(device.getSnapshot().partners).toMatchObject([{ name: 'Dan' }]);
+  });
+
   it('sends only the writes that do not depend on the refused partner', async () => {
     const { tablet } = await createNameClash();
     const { id } = await logSession(tablet);
@@ -140,13 +155,13 @@ describe('a clash of partner names', () => {
 
   it('keeps the link of a partner added from a shared session through a rename', async () => {
     const [creator, viewer] = [await createSignedInDevice(), await createSignedInDevice()];
-    await logSession(creator, [(await addPartner(creator, { email: viewer.email })).id]);
+    await logSession(creator, [(await savePartner(creator, { email: viewer.email })).id]);
     await creator.sync();
-    const { id } = await addPartner(viewer, { name: 'Alex', playedWithUserId: creator.userId });
+    const { id } = await savePartner(viewer, { name: 'Alex', playedWithUserId: creator.userId });
     await viewer.api.save(createPut('partners', buildPartner({ name: 'Alex' })));
     await viewer.sync();
 
-    await addPartner(viewer, { id, name: 'Alex R' });
+    await savePartner(viewer, { id, name: 'Alex R' });
     await viewer.sync();
 
     expect((await viewer.api.pull()).partners).toContainEqual(
@@ -158,8 +173,8 @@ describe('a clash of partner names', () => {
     const device = await createSignedInDevice();
     const existing = buildPartner({ name: 'Dana' });
     await device.api.save(createPut('partners', existing));
-    const partner = await addPartner(device, { name: 'Dana' });
-    await addPartner(device, { ...partner, name: 'Dana K' });
+    const partner = await savePartner(device, { name: 'Dana' });
+    await savePartner(device, { ...partner, name: 'Dana K' });
     device.network.interceptOnce('/sync', dropResponse);
 
     await device.account.sync.syncNow();
@@ -242,6 +257,20 @@ describe('a change that another device has overtaken', () => {
       endedSessions: [{ id: session.id }],
       refusedWrites: [{ refusal: { error: ROUND_ROBIN_ENDED } }],
     });
+  });
+
+  it('shows a deleted partner’s link again once the edit that dropped it is discarded', async () => {
+    const [device, dana] = [await createSignedInDevice(), await createSignedInDevice()];
+    const partner = await savePartner(device, { email: dana.email });
+    const { id } = await logSession(device, [partner.id]);
+    await device.sync();
+    await savePartner(device, { ...partner, email: null });
+    await device.api.save(createDelete('partners', partner.id));
+    await device.sync();
+
+    await discardOnlyRefusedWrite(device);
+
+    expect(device.account.store.getSession(id).players[1].userId).toBe(dana.userId);
   });
 
   it('silently drops the viewer’s flags for a deleted session', async () => {

@@ -4,7 +4,7 @@ import { createDelete, createPut } from '../support/apiClient';
 import { buildCasualSession } from '../support/apiClientPayloads';
 import { createErrorResponse, dropRequest, dropResponse } from '../support/testDeviceNetwork';
 import {
-  addPartner,
+  savePartner,
   editSession,
   findKeys,
   getIds,
@@ -101,7 +101,7 @@ describe('pushing', () => {
   it('keeps a request of the largest sessions under 1 MB', async () => {
     const device = await createSignedInDevice();
     const partnerIds = [];
-    while (partnerIds.length < 49) partnerIds.push((await addPartner(device)).id);
+    while (partnerIds.length < 49) partnerIds.push((await savePartner(device)).id);
     await device.sync();
     for (let count = 0; count < 170; count++) await logSession(device, partnerIds);
     device.network.interceptOnce('/sync', dropRequest);
@@ -156,6 +156,21 @@ describe('pushing', () => {
 });
 
 describe('pulling', () => {
+  it('worked case 8: a new link brings old sessions to a player who has synced', async () => {
+    const [creator, viewer] = [await createSignedInDevice(), await createSignedInDevice()];
+    const guest = await savePartner(creator);
+    const sessions = [await logSession(creator, [guest.id]), await logSession(creator, [guest.id])];
+    await creator.sync();
+    await savePartner(viewer);
+    await viewer.sync();
+
+    await savePartner(creator, { ...guest, email: viewer.email });
+    await creator.sync();
+    await viewer.sync();
+
+    expect(getIds(viewer.getSnapshot().endedSessions)).toEqual(getIds(sessions));
+  });
+
   it('never overwrites an edit made during the pull', async () => {
     const device = await createSignedInDevice();
     const session = await logSession(device);

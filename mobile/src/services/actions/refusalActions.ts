@@ -8,14 +8,20 @@ import {
   type WriteOperation,
 } from '@dinkbook/core';
 
-import { getDependencyIds, type PendingWrite } from '../store/pendingWrites';
+import { getDependencyIds, isRefusedAsDeleted, type PendingWrite } from '../store/pendingWrites';
 import { queueOperations, type ActionContext } from './actionContext';
 import { findRefusedWrite } from './partnerActions';
 
 /** Returns the queued writes that wait for the server to create the partner. */
 function findWaitingWrites({ serverCopy, queue }: ActionContext, partnerId: string) {
-  if (serverCopy.hasRecord(partnerId)) return [];
-  if (queue.getRecordWrites(partnerId).some((write) => write.isAcknowledged)) return [];
+  const provesPartnerExists = (write: PendingWrite) =>
+    !write.lastError || isRefusedAsDeleted(write);
+  if (
+    serverCopy.hasRecord(partnerId) ||
+    queue.getRecordWrites(partnerId).some(provesPartnerExists)
+  ) {
+    return [];
+  }
   return [...queue.getWrites()].filter(({ write }) => getDependencyIds(write).includes(partnerId));
 }
 
@@ -29,6 +35,10 @@ export async function discardRefusedWrite(context: ActionContext, writeId: strin
   if (!refusedWrite?.lastError) return;
   const { recordId: id, write } = refusedWrite;
   if (write.table === 'partners' && findWaitingWrites(context, id).length > 0) {
+    // An incomplete server copy cannot prove that the delete below harms no existing partner.
+    if (!context.serverCopy.hasCompletedFirstPull) {
+      throw createInvalidInputError('Your history is still loading. Try again once it has synced.');
+    }
     // The server stores the delete of an unknown partner, and then accepts sessions that name it.
     await queueOperations(context, [{ table: 'partners', op: 'delete', payload: { id } }]);
   } else {

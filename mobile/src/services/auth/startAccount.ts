@@ -20,7 +20,7 @@ export interface RunningAccount {
 function createRequests(store: LocalStore, api: AccountApi, engine: SyncEngine): AccountRequests {
   async function verifyContact(contact: Contact, code: string): Promise<void> {
     // A queued change of phone that arrived later would replace the verified number.
-    if (store.queue.getRecordWrites(store.serverCopy.user.id).length > 0) await engine.syncNow();
+    if (store.queue.hasRecordWrites(store.serverCopy.user.id)) await engine.syncNow();
     const user = await api.verifyContact(contact, code);
     // A pull in flight holds the old user, and the contact may have linked past sessions.
     engine.restart();

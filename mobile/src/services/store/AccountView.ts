@@ -1,4 +1,11 @@
-import type { Partner, PersonAlias, RoundRobinSession, Session, User } from '@dinkbook/core';
+import type {
+  DeletableTable,
+  Partner,
+  PersonAlias,
+  RoundRobinSession,
+  Session,
+  User,
+} from '@dinkbook/core';
 import isDeepEqual from 'fast-deep-equal';
 
 import { createObservable, type WritableObservable } from '../createObservable';
@@ -29,6 +36,7 @@ export class AccountView implements AccountStore {
   private readonly endedSessions = new RecordList<Session>();
   private readonly activeRoundRobins = new RecordList<RoundRobinSession>();
   private readonly partners = new RecordList<Partner>();
+  private readonly queuedPartnerIds = new Set<string>();
   private readonly syncStateIndex: SyncStateIndex;
   private readonly observable: WritableObservable<AccountSnapshot>;
   private sortedActiveRoundRobins: readonly RoundRobinSession[] = [];
@@ -40,13 +48,13 @@ export class AccountView implements AccountStore {
     private preferences: Preferences,
   ) {
     const { serverCopy, queue } = source;
-    const queuedIds = queue.getRecordIds();
-    this.user = replayUser(source);
+    this.user = serverCopy.user;
     this.personAliases = replayPersonAliases(source);
-    for (const id of serverCopy.partners.getRecordIds().concat(queuedIds)) this.refreshPartner(id);
-    for (const id of serverCopy.sessions.getRecordIds().concat(queuedIds)) this.refreshSession(id);
     this.syncStateIndex = new SyncStateIndex(queue);
-    this.syncStateIndex.refreshRecords(queuedIds);
+    for (const record of serverCopy.partners.getRecords())
+      this.partners.setRecord(record.id, record);
+    for (const record of serverCopy.sessions.getRecords()) this.setSession(record.id, record);
+    this.replayRecords(queue.getRecordIds());
     this.observable = createObservable(this.buildSnapshot());
   }
 
@@ -56,20 +64,9 @@ export class AccountView implements AccountStore {
     this.activeRoundRobins.getRecord(sessionId) ?? this.endedSessions.getRecord(sessionId);
   readonly getPartner = (partnerId: string) => this.partners.getRecord(partnerId);
 
-  /** Replays the records with `recordIds`, of any table, and publishes the changes at once. */
+  /** Replays the records with `recordIds`, of any table, and publishes the changes together. */
   refreshRecords(recordIds: readonly string[]): void {
-    const changedPersonIds = new Set(recordIds.filter((id) => this.refreshPartner(id)));
-    if (changedPersonIds.size > 0 || recordIds.some((id) => this.isAliasId(id))) {
-      this.personAliases = keepIfEqual(this.personAliases, replayPersonAliases(this.source));
-    }
-
-    const previousUser = this.user;
-    this.user = keepIfEqual(previousUser, replayUser(this.source));
-    if (this.user.displayName !== previousUser.displayName) changedPersonIds.add(this.user.id);
-
-    for (const id of recordIds) this.refreshSession(id);
-    if (changedPersonIds.size > 0) this.refreshSessionsWithPeople(changedPersonIds);
-    this.syncStateIndex.refreshRecords(recordIds);
+    this.replayRecords(recordIds);
     this.publishSnapshot();
   }
 
@@ -78,15 +75,36 @@ export class AccountView implements AccountStore {
     this.publishSnapshot();
   }
 
-  /** Returns whether the partner changed. */
+  private replayRecords(recordIds: readonly string[]): void {
+    const changedPersonIds = new Set<string>();
+    for (const id of recordIds) {
+      if (this.refreshPartner(id)) changedPersonIds.add(id);
+      this.setSession(id, replaySession(this.source, id));
+    }
+    if (changedPersonIds.size > 0 || recordIds.some((id) => this.isAliasId(id))) {
+      this.personAliases = keepIfEqual(this.personAliases, replayPersonAliases(this.source));
+    }
+
+    const previousUser = this.user;
+    this.user = keepIfEqual(previousUser, replayUser(this.source));
+    if (this.user.displayName !== previousUser.displayName) changedPersonIds.add(this.user.id);
+
+    if (changedPersonIds.size > 0) this.refreshSessionsWithPeople(changedPersonIds);
+    this.syncStateIndex.refreshRecords(recordIds);
+  }
+
+  /** Returns whether the sessions and aliases that name the partner may have changed. */
   private refreshPartner(id: string): boolean {
     const previousPartner = this.partners.getRecord(id);
     this.partners.setRecord(id, replayPartner(this.source, id));
-    return this.partners.getRecord(id) !== previousPartner;
+    // Queued writes shape a partner's session rows even while the partner shows as deleted.
+    const wasQueued = this.queuedPartnerIds.delete(id);
+    const isQueued = this.hasQueuedWrite(id, 'partners');
+    if (isQueued) this.queuedPartnerIds.add(id);
+    return wasQueued || isQueued || this.partners.getRecord(id) !== previousPartner;
   }
 
-  private refreshSession(id: string): void {
-    const session = replaySession(this.source, id);
+  private setSession(id: string, session: Session | undefined): void {
     this.activeRoundRobins.setRecord(id, isInProgress(session) ? session : undefined);
     this.endedSessions.setRecord(id, isInProgress(session) ? undefined : session);
   }
@@ -94,20 +112,25 @@ export class AccountView implements AccountStore {
   private refreshSessionsWithPeople(personIds: ReadonlySet<string | null>): void {
     for (const sessions of [this.activeRoundRobins, this.endedSessions]) {
       for (const { id, players } of sessions.getRecords()) {
-        if (players.some((player) => personIds.has(player.partnerId ?? player.userId))) {
-          this.refreshSession(id);
+        if (
+          players.some(({ partnerId, userId }) => personIds.has(partnerId) || personIds.has(userId))
+        ) {
+          this.setSession(id, replaySession(this.source, id));
         }
       }
     }
   }
 
   private isAliasId(id: string): boolean {
-    const { serverCopy, queue } = this.source;
     return (
       this.personAliases.some((alias) => alias.id === id) ||
-      serverCopy.personAliases.getRecord(id) !== undefined ||
-      queue.getRecordWrites(id).some(({ write }) => write.table === 'person_aliases')
+      this.source.serverCopy.personAliases.getRecord(id) !== undefined ||
+      this.hasQueuedWrite(id, 'person_aliases')
     );
+  }
+
+  private hasQueuedWrite(id: string, table: DeletableTable): boolean {
+    return this.source.queue.getRecordWrites(id).some(({ write }) => write.table === table);
   }
 
   private publishSnapshot(): void {

@@ -49,8 +49,8 @@ export class BucketedTable<Item extends { id: string }> {
     return this.entries.get(id)?.record;
   }
 
-  getRecordIds(): string[] {
-    return [...this.entries.keys()];
+  getRecords(): Item[] {
+    return Array.from(this.entries.values(), (entry) => entry.record);
   }
 
   putRecord(record: Item): void {

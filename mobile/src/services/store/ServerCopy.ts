@@ -32,7 +32,7 @@ export class ServerCopy {
 
   private readonly tables = [this.sessions, this.partners, this.personAliases];
   /** During a pull from the start, the records held from before that it has not sent yet. */
-  private unconfirmedIds = new Set<string>();
+  private readonly unconfirmedIds = new Set<string>();
   private savedManifestJson: string | null | undefined;
   private isSavedCursorValid = true;
 
@@ -63,7 +63,9 @@ export class ServerCopy {
     this.cursor = null;
     this.hasCompletedFirstPull = false;
     this.isSavedCursorValid = false;
-    this.unconfirmedIds = new Set(this.tables.flatMap((table) => table.getRecordIds()));
+    for (const table of this.tables) {
+      for (const { id } of table.getRecords()) this.unconfirmedIds.add(id);
+    }
   }
 
   /** Applies `page` in memory, and returns the ids of the records that it may have changed. */

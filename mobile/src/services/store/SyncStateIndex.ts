@@ -2,6 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 
 import type { RecordSyncState, RefusedWrite } from '../types';
 import type { PendingWrite } from './pendingWrites';
+import { ShardedMap } from './ShardedMap';
 import type { WriteQueue } from './WriteQueue';
 
 const PENDING_STATE: RecordSyncState = { status: 'pending' };
@@ -20,24 +21,21 @@ function getSyncState(writes: readonly PendingWrite[]): RecordSyncState | undefi
 
 /** The snapshot's view of the queue. Each field is replaced, never mutated, when it changes. */
 export class SyncStateIndex {
-  syncStates: ReadonlyMap<string, RecordSyncState> = new Map();
+  syncStates = new ShardedMap<RecordSyncState>();
   refusedWrites: readonly RefusedWrite[] = [];
 
   constructor(private readonly queue: WriteQueue) {}
 
   refreshRecords(recordIds: readonly string[]): void {
-    let nextStates: Map<string, RecordSyncState> | undefined;
+    const changes = new Map<string, RecordSyncState | undefined>();
     let involvesRefusal = false;
     for (const recordId of recordIds) {
       const previousState = this.syncStates.get(recordId);
       const state = getSyncState(this.queue.getRecordWrites(recordId));
       involvesRefusal ||= previousState?.status === 'refused' || state?.status === 'refused';
-      if (isDeepEqual(state, previousState)) continue;
-      nextStates ??= new Map(this.syncStates);
-      if (state) nextStates.set(recordId, state);
-      else nextStates.delete(recordId);
+      if (!isDeepEqual(state, previousState)) changes.set(recordId, state);
     }
-    this.syncStates = nextStates ?? this.syncStates;
+    if (changes.size > 0) this.syncStates = this.syncStates.withChanges(changes);
     if (involvesRefusal) this.refreshRefusedWrites();
   }
 

@@ -54,6 +54,10 @@ export class WriteQueue {
     return [...this.writesByRecordId.keys()];
   }
 
+  hasRecordWrites(recordId: string): boolean {
+    return this.writesByRecordId.has(recordId);
+  }
+
   getRecordWrites(recordId: string): readonly PendingWrite[] {
     return this.writesByRecordId.get(recordId) ?? NO_WRITES;
   }

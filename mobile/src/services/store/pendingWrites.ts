@@ -10,7 +10,7 @@ export interface StoredWrite {
 }
 
 export interface PendingWrite extends StoredWrite {
-  /** The count of requests that may have applied the write. A refusal resets it to 0. */
+  /** The count of requests that have applied the write, or may yet apply it. */
   attempts: number;
   /** True once the server has applied the write. It stays queued until a pull brings the result. */
   isAcknowledged: boolean;

@@ -27,7 +27,7 @@ async function applyResult(store: LocalStore, pendingWrite: PendingWrite, result
   if (RETRYABLE_STATUSES.includes(status)) throw new ApiError(status, result);
   const isRecordMissing = MISSING_RECORD_STATUSES.includes(status);
   if (isRecordMissing && isWaitingForDependency(store, pendingWrite)) {
-    store.queue.resetAttempts(pendingWrite);
+    pendingWrite.attempts -= 1;
   } else if (isRecordMissing && isObsoleteWithoutRecord(pendingWrite.write)) {
     pendingWrite.isAcknowledged = true;
   } else {

@@ -5,8 +5,7 @@ import type { ReplaySource } from './ReplaySource';
 
 /** Replays the whole table, because one alias can replace another. */
 export function replayPersonAliases(source: ReplaySource): PersonAlias[] {
-  const { personAliases } = source.serverCopy;
-  let aliases = personAliases.getRecordIds().flatMap((id) => personAliases.getRecord(id) ?? []);
+  let aliases = source.serverCopy.personAliases.getRecords();
   for (const { write } of source.queue.getWrites()) {
     if (write.table !== 'person_aliases') continue;
     aliases =

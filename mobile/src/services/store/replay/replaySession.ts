@@ -80,15 +80,17 @@ function applyViewerChanges(session: Session, { write }: PendingWrite): Session 
   return { ...session, ...changes, id };
 }
 
-/** Shows a queued change of a partner, or of the viewer's name, in the session's rows. */
+/** Shows a queued change of a partner, or of the viewer's name, in a stored row. */
+function replayPlayer(source: ReplaySource, player: SessionPlayer): SessionPlayer {
+  const isQueued = (id: string | null) => id !== null && source.queue.hasRecordWrites(id);
+  if (isQueued(player.partnerId)) return buildPlayer(source, player);
+  if (!isQueued(player.userId)) return player;
+  return { ...player, name: replayUser(source).displayName ?? player.name };
+}
+
 function applyPlayerChanges(source: ReplaySource, session: Session): Session {
-  const hasQueuedWrites = ({ id, partnerId, userId }: SessionPlayer) =>
-    source.queue.getRecordWrites(partnerId ?? userId ?? id).length > 0;
-  if (!session.players.some(hasQueuedWrites)) return session;
-  const players = session.players.map((player) =>
-    hasQueuedWrites(player) ? buildPlayer(source, player) : player,
-  );
-  return { ...session, players };
+  if (session.players.every((player) => replayPlayer(source, player) === player)) return session;
+  return { ...session, players: session.players.map((player) => replayPlayer(source, player)) };
 }
 
 export function replaySession(source: ReplaySource, sessionId: string): Session | undefined {
