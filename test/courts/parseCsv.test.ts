@@ -116,6 +116,7 @@ describe('an unreadable CSV file', () => {
   it.each([
     ['no header', ROW, 'no header row with lat and lng'],
     ['no rows', HEADER, 'lists no pickleball courts'],
+    ['a misspelt name column', `venue ${HEADER}\n${ROW}`, 'no name column'],
     ['a repeated column', `${HEADER},Latitude\n${ROW}`, 'two lat columns'],
     [
       'an unclosed quotation mark',

@@ -89,6 +89,7 @@ describe('a text search', () => {
     ['da nang', 'Sân Biển'],
     ['匹克球', '河濱匹克球場'],
     ['chic', 'Depot Hall'],
+    ['pickleball courts in Chicago', 'Depot Hall'],
     ['park willow', 'Willow Park'],
     ['Ace’s', "Ace's Barn"],
     ['Saint Louis', '100% Dink'],
@@ -102,7 +103,7 @@ describe('a text search', () => {
     expect(await searchNames({ q: text })).toEqual([expectedName]);
   });
 
-  it.each(['%', '_', 'S%', '\\', "'; DROP TABLE courts; --", '$lat', 'Springfield, TX'])(
+  it.each(['%', '_', 'S%', '\\', "'; DROP TABLE courts; --", '$lat', 'Springfield, IN'])(
     'for %j finds nothing',
     async (text) => {
       expect(await searchNames({ q: text })).toEqual([]);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { approveCourt, rejectCourt } from '@dinkbook/server/src/courts/reviewSuggestions';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createPut, signUp } from '../support/apiClient';
 import { buildCasualSession, buildPartner } from '../support/apiClientPayloads';
@@ -34,6 +34,18 @@ async function suggestCourt(suggestion = buildSuggestion()) {
 
 async function searchCourts(player, text) {
   return (await player.requestBody('GET', `/courts?q=${encodeURIComponent(text)}`)).courts;
+}
+
+async function importCourt(sourceId, name) {
+  const row = `${sourceId},${name},Peoria,IL,40.7,-89.6`;
+  await importCsv(server.database, `source_id,name,city,region,lat,lng\n${row}`);
+  return (await searchCourts(author, name))[0];
+}
+
+function waitForBlockedQuery() {
+  const sql = `SELECT pid FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  return vi.waitUntil(() => server.database.sequelize.query(sql, { plain: true }), 20_000);
 }
 
 /** Has `author` log a session with `otherPlayer`, and returns the latter's cursor after it. */
@@ -144,17 +156,29 @@ describe('a session at a directory court', () => {
   });
 
   it('is sent again when an import renames the court', async () => {
-    const importName = (name) =>
-      importCsv(server.database, `name,city,region,lat,lng\n${name},Peoria,IL,40.7,-89.6`);
-    await importName('Old Mill');
-    const [{ id }] = await searchCourts(author, 'Old Mill');
+    const { id } = await importCourt('mill', 'Old Mill');
     const cursor = await logSharedSession(id);
 
-    await importName('New Mill');
+    await importCourt('mill', 'New Mill');
 
     expect((await otherPlayer.pull(cursor)).sessions).toMatchObject([
       { courtId: id, courtName: 'New Mill' },
     ]);
+  });
+
+  it('is sent again when it moves to the court while an import renames it', async () => {
+    const { sequelize, Session } = server.database;
+    const { id } = await importCourt('dock', 'Old Dock');
+    const cursor = await logSharedSession(null);
+    const transaction = await sequelize.transaction();
+    await Session.update({ courtId: id }, { where: { creatorId: author.id }, transaction });
+
+    await Promise.all([
+      importCourt('dock', 'New Dock'),
+      waitForBlockedQuery().finally(() => transaction.commit()),
+    ]);
+
+    expect((await otherPlayer.pull(cursor)).sessions).toMatchObject([{ courtName: 'New Dock' }]);
   });
 
   it('keeps an approved court when its author deletes their account', async () => {

@@ -1,28 +1,28 @@
 import type { Court } from '@dinkbook/core';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BookButton } from '../components/courts/BookButton';
 import { formatDistance, SETTING_LABELS } from '../components/courts/courtLabels';
 import { CourtMapCard } from '../components/courts/CourtMapCard';
 import { CourtSessions } from '../components/courts/CourtSessions';
 import { DataCredit } from '../components/courts/DataCredit';
+import { Badge } from '../components/ui/Badge';
 import { Button, ButtonRow } from '../components/ui/Button';
 import { FigureRow } from '../components/ui/FigureRow';
 import { HeroScreen, HeroTitle } from '../components/ui/HeroScreen';
-import { IconTile } from '../components/ui/Icon';
+import { Icon } from '../components/ui/Icon';
 import { layout } from '../components/ui/layout';
 import { Notice } from '../components/ui/Notice';
 import { useAdapters } from '../context/appContexts';
 import type { ScreenProps } from '../navigation/routes';
 import type { Region } from '../platform/region';
 
-function listKnownFigures({ courtsCount, indoor, distanceKm }: Court, { distanceUnit }: Region) {
+function listKnownFigures({ courtsCount, distanceKm }: Court, { distanceUnit }: Region) {
   const figures = [];
   if (courtsCount !== null) {
     figures.push({ value: String(courtsCount), label: courtsCount === 1 ? 'court' : 'courts' });
   }
-  if (indoor === 'both') figures.push({ value: 'Indoor', label: '& outdoor' });
-  else if (indoor !== 'unknown') figures.push({ value: SETTING_LABELS[indoor], label: 'play' });
   if (distanceKm !== null) {
     figures.push({ value: formatDistance(distanceKm, distanceUnit), label: 'away' });
   }
@@ -46,10 +46,15 @@ export function CourtDetailScreen({ navigation, route }: ScreenProps<'CourtDetai
       hero={
         <>
           <HeroTitle
-            emblem={<IconTile name="location" tone="win" size={64} />}
+            emblem={<Icon name="location" size={48} color="onHero" />}
             title={court.name}
             subtitle={court.address}
           />
+          {court.indoor !== 'unknown' && (
+            <View style={styles.setting}>
+              <Badge label={SETTING_LABELS[court.indoor]} tone="primary" />
+            </View>
+          )}
           {figures.length > 0 && <FigureRow figures={figures} isOnHero />}
         </>
       }
@@ -73,3 +78,7 @@ export function CourtDetailScreen({ navigation, route }: ScreenProps<'CourtDetai
     </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  setting: { alignItems: 'center' },
+});

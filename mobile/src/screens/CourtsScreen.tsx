@@ -17,6 +17,7 @@ export function CourtsScreen() {
   const navigation = useAppNavigation();
   const nearMe = useNearMe();
   const [searchText, setSearchText] = useState('');
+  const isSearchingWithoutLocation = nearMe.state.status === 'denied' && searchText !== '';
   return (
     <Screen header={<TabHeader title="Courts" />}>
       <ScrollBody keyboardDismissMode="on-drag">
@@ -37,7 +38,7 @@ export function CourtsScreen() {
             />
           </View>
         </View>
-        <LocationNotice {...nearMe} />
+        {!isSearchingWithoutLocation && <LocationNotice {...nearMe} />}
         <CourtSearchContent
           searchText={searchText}
           onSearchTextChange={setSearchText}

@@ -30,7 +30,7 @@ export function SuggestCourtScreen({ navigation }: ScreenProps<'SuggestCourt'>) 
   const submission = useFormSubmit(form, async (suggestion) => {
     const court = await requests.suggestCourt(suggestion);
     void queryClient.invalidateQueries({ queryKey: [COURTS_QUERY_KEY] });
-    showToast('Thanks! Your suggestion was sent.');
+    showToast('Suggestion sent. Thanks!');
     disableDiscardGuard();
     // The user may have closed the form while the request was in flight.
     if (navigation.isFocused()) navigation.replace('CourtDetail', { court });

@@ -20,6 +20,9 @@ type CourtCondition = WhereOptions<CourtRow>;
 
 const EARTH_RADIUS_KM = 6371;
 
+/** As in "pickleball courts in Austin". A final "in" is kept, because it abbreviates Indiana. */
+const STOP_WORD_PATTERN = /\b(pickleball|courts?|usa|(in|near)(?= ))\b/g;
+
 const WIRE_ATTRIBUTES: (keyof Court)[] = [
   'id',
   'name',
@@ -48,6 +51,11 @@ async function findCourts(
   return rows.map((row) => ({ ...row, distanceKm: null }));
 }
 
+function removeStopWords(text: string): string {
+  const searchKey = getSearchKey(text);
+  return searchKey.replace(STOP_WORD_PATTERN, '').trim() || searchKey;
+}
+
 function matchPrefixes(words: string[]): CourtCondition {
   return { wordPrefixes: { [Op.contains]: words } };
 }
@@ -61,7 +69,7 @@ async function findByWords(
   text: string,
   findMatches: (conditions: CourtCondition[]) => Promise<Court[]>,
 ): Promise<Court[]> {
-  const words = splitSearchWords(text);
+  const words = splitSearchWords(removeStopWords(text));
   if (words.length === 0) return [];
   const prefixMatches = await findMatches([matchPrefixes(words)]);
   return prefixMatches.length > 0 ? prefixMatches : findMatches(words.map(matchPrefixOrTypo));
@@ -82,7 +90,7 @@ export async function searchCourtsByText(scope: SearchScope, text: string): Prom
   const wordMatches = await findByWords(text, (conditions) => findCourts(scope, conditions));
   if (wordMatches.length === 0) return [];
   const rankedCourts = [
-    ...(await findByKeyPrefix(scope, 'localityKey', text)),
+    ...(await findByKeyPrefix(scope, 'localityKey', removeStopWords(text))),
     ...(await findByKeyPrefix(scope, 'nameKey', text)),
     ...wordMatches.sort((left, right) => compareNames(left.name, right.name)),
   ];

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { joinDetails } from '../../format/text';
@@ -10,6 +10,7 @@ import { layout } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
 
 interface CourtRowProps {
+  /** Decorative, and left out where a narrow screen or large text needs the room. */
   leading: ReactNode;
   name: string;
   subtitle: string;
@@ -20,8 +21,10 @@ interface CourtRowProps {
 }
 
 const CARD_PADDING = 14;
+const MIN_WIDTH_FOR_LEADING = 360;
 
 export function CourtRow({ leading, name, subtitle, badges = [], action, onPress }: CourtRowProps) {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Card style={styles.card}>
       <Touchable
@@ -29,9 +32,9 @@ export function CourtRow({ leading, name, subtitle, badges = [], action, onPress
         onPress={onPress}
         style={styles.summary}
       >
-        {leading}
+        {width / fontScale >= MIN_WIDTH_FOR_LEADING && leading}
         <View style={styles.details}>
-          <AppText variant="row" numberOfLines={2}>
+          <AppText variant="row" numberOfLines={3}>
             {name}
           </AppText>
           <AppText variant="help" color="muted" numberOfLines={2}>

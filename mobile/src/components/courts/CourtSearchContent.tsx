@@ -38,7 +38,7 @@ export function CourtSearchContent({
       <EmptyState
         icon="location"
         title="Find a place to play"
-        message="Search by town or court name. Courts you play at will be listed here."
+        message="Search by town or court name. Your recent courts will show up here."
       />
     );
     return <RecentCourts onSearch={onSearchTextChange} emptyState={emptyState} />;
@@ -89,8 +89,8 @@ export function CourtSearchContent({
     return (
       <EmptyState
         icon="search"
-        title={area ? `No courts found within ${radiusText}` : 'No courts found'}
-        message="Try a nearby town, or tell us about a court that’s missing."
+        title={area ? `No courts within ${radiusText}` : 'No courts found'}
+        message="Try a nearby town, or suggest the court that’s missing."
       >
         {area && hasText && <Button label="Search everywhere" onPress={nearMe.toggleNearMe} />}
       </EmptyState>

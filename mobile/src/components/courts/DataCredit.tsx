@@ -7,8 +7,8 @@ import { Touchable } from '../ui/Touchable';
 import { useOpenUrl } from './useOpenUrl';
 
 const CREDITS = [
-  { label: 'Courts © OpenStreetMap contributors', url: 'https://www.openstreetmap.org/copyright' },
-  { label: 'Towns from GeoNames (CC BY 4.0)', url: 'https://www.geonames.org/' },
+  { label: '© OpenStreetMap contributors', url: 'https://www.openstreetmap.org/copyright' },
+  { label: 'GeoNames', url: 'https://www.geonames.org/' },
 ];
 
 /** The attribution that the licences of the directory's sources require. */
@@ -18,7 +18,7 @@ export function DataCredit() {
     <View style={styles.credits}>
       {CREDITS.map(({ label, url }) => (
         <Touchable key={url} role="link" onPress={() => openUrl(url)} style={styles.link}>
-          <AppText variant="help" color="muted" align="center">
+          <AppText variant="help" color="muted" align="center" style={styles.label}>
             {label}
           </AppText>
         </Touchable>
@@ -28,6 +28,7 @@ export function DataCredit() {
 }
 
 const styles = StyleSheet.create({
-  credits: { flexDirection: 'row', gap: spacing.gutter },
-  link: { ...layout.fill, minHeight: sizes.touchTarget },
+  credits: { ...layout.wrap, justifyContent: 'center', columnGap: spacing.gutter, rowGap: 0 },
+  link: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  label: { textDecorationLine: 'underline' },
 });

@@ -11,20 +11,24 @@ import type { NearMe } from './useNearMe';
 export function NearMeChip({ state: { status }, toggleNearMe }: NearMe) {
   const colors = useColors();
   const isDenied = status === 'denied';
+  const isSelected = status === 'found';
   const leading =
     status === 'locating' ? (
       <ActivityIndicator aria-hidden color={colors.primary} />
     ) : (
-      <Icon name="navigate" size={18} color={isDenied ? 'muted' : 'primary'} />
+      <Icon
+        name={isSelected ? 'checkmark' : 'navigate'}
+        size={18}
+        color={isDenied ? 'muted' : 'primary'}
+      />
     );
   return (
     <Chip
       label="Near me"
       aria-busy={status === 'locating'}
       disabled={isDenied}
-      isSelected={status === 'found'}
+      isSelected={isSelected}
       leading={leading}
-      trailingIcon={status === 'found' ? 'checkmark' : undefined}
       onPress={toggleNearMe}
     />
   );

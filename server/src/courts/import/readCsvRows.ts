@@ -60,7 +60,11 @@ function findHeader(lines: readonly string[]): CsvHeader {
   );
 }
 
-function assertUniqueColumns({ lineNumber, columnNames }: CsvHeader): void {
+function assertValidHeader({ lineNumber, columnNames }: CsvHeader): void {
+  // Under an unknown heading, every name would silently be replaced by a generated one.
+  if (!columnNames.includes('name')) {
+    throw new CommandError(`line ${lineNumber}: the header has no name column.`);
+  }
   for (const name of SOURCE_FIELD_NAMES) {
     if (columnNames.indexOf(name) !== columnNames.lastIndexOf(name)) {
       throw new CommandError(`line ${lineNumber}: the header has two ${name} columns.`);
@@ -105,7 +109,7 @@ function createSourceRow({ lineNumber, cells }: CsvRecord, { columnNames }: CsvH
 export function readCsvRows(text: string): SourceRow[] {
   const lines = text.split(/\r\n|\r|\n/);
   const header = findHeader(lines);
-  assertUniqueColumns(header);
+  assertValidHeader(header);
   return readRecords(lines, header)
     .filter(({ cells }) => cells.some(Boolean))
     .map((record) => createSourceRow(record, header));
