@@ -8,6 +8,8 @@ process.env.JOURNEY_RUN_ID ??= String(process.pid);
 export default defineConfig({
   testDir: 'journeys',
   testMatch: '*.spec.ts',
+  // Playwright completes a file extension for a mapped path, but not for a package's subpath.
+  tsconfig: './playwright.tsconfig.json',
   outputDir: `test-results/${process.env.JOURNEY_RUN_ID}`,
   globalSetup: './journeys/support/globalSetup.ts',
   fullyParallel: true,

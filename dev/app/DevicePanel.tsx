@@ -25,7 +25,7 @@ export function DevicePanel() {
 
   return (
     <main className="system-ui">
-      <h1>Device</h1>
+      <h1>Simulated phone</h1>
       <h2>Permissions</h2>
       {PERMISSIONS.map(({ field, label }) => (
         <label key={field}>

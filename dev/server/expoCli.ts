@@ -1,6 +1,9 @@
 import { spawn, type ChildProcessByStdio } from 'node:child_process';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
+
+const resolveModule = createRequire(import.meta.url).resolve;
 
 // Keeps the CLI from calling Expo's services, opening a browser or prompting.
 const LOCAL_ONLY_ENVIRONMENT = {
@@ -15,8 +18,8 @@ export function spawnExpoCli(
   cliArguments: readonly string[],
   environment: Record<string, string> = {},
 ): ChildProcessByStdio<null, Readable, Readable> {
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
-    cwd: path.dirname(require.resolve('@dinkbook/dev/package.json')),
+  return spawn(process.execPath, [resolveModule('expo/bin/cli'), ...cliArguments], {
+    cwd: path.dirname(resolveModule('@dinkbook/dev/package.json')),
     env: { ...process.env, ...LOCAL_ONLY_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

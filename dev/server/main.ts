@@ -12,6 +12,7 @@ import { StartupError } from './StartupError';
 const PREFERRED_APP_PORT = 8081;
 const PREFERRED_API_PORT = 8181;
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const PARENT_POLL_INTERVAL_MS = 500;
 
 /** In the order in which they run, which is the reverse of the start order. */
 const cleanups: (() => Promise<void>)[] = [];
@@ -43,14 +44,21 @@ async function runDevServer(isOpenToLan: boolean): Promise<never> {
   throw new StartupError('The bundler exited.');
 }
 
-/** The listeners stay, so that a signal repeated by npm cannot interrupt the cleanup. */
-function waitForStopSignal(): Promise<unknown> {
-  return new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, resolve)));
+function waitForStopRequest(): Promise<void> {
+  return new Promise((resolve) => {
+    // The listeners stay, so that a signal repeated by npm cannot interrupt the cleanup.
+    for (const signal of STOP_SIGNALS) process.on(signal, resolve);
+    // A signal sent to npm alone ends the shell that started this process, and goes no further.
+    const parentId = process.ppid;
+    setInterval(() => {
+      if (process.ppid !== parentId) resolve();
+    }, PARENT_POLL_INTERVAL_MS);
+  });
 }
 
 async function main(): Promise<void> {
   try {
-    await Promise.race([waitForStopSignal(), runDevServer(process.argv.includes('--lan'))]);
+    await Promise.race([waitForStopRequest(), runDevServer(process.argv.includes('--lan'))]);
   } catch (error) {
     const isExpected = error instanceof StartupError || error instanceof SettingsError;
     console.error(isExpected ? error.message : error);

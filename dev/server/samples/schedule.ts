@@ -79,10 +79,10 @@ const GAMES_BY_WEEKDAY: Partial<Record<number, WeeklyGame>> = {
 function planOuting(now: Date, daysAgo: number): SampleOuting | null {
   const key = `outing/${daysAgo}`;
   const start = new Date(now.getFullYear(), now.getMonth(), now.getDate() - daysAgo);
-  // Yesterday always has a round robin of Alex's, so that Home opens with a recent result.
+  // So that Home opens full, yesterday has a round robin of Alex's and the last week skips no game.
   const isYesterday = daysAgo === 1;
   const game = isYesterday ? DOUBLES_ROUND_ROBIN : GAMES_BY_WEEKDAY[start.getDay()];
-  if (!game || (!isYesterday && deriveFraction(key) > game.probability)) return null;
+  if (!game || (daysAgo > 7 && deriveFraction(key) > game.probability)) return null;
 
   start.setHours(game.hour, 15 * Math.floor(deriveFraction(`${key}/minute`) * 3));
   const candidates = [...game.regulars, ...deriveOrder(`${key}/players`, game.substitutes)];
