@@ -8,16 +8,16 @@ import type { Person, PlayHistory } from './types';
 
 /** A partner record as its owner named it. */
 export interface PartnerOrigin {
-  partnerId: string;
   name: string;
   owner: Person;
   /** A link to an account overrides any alias from this record. */
   isLinked: boolean;
 }
 
-export interface AliasSuggestion {
-  source: PartnerOrigin;
-  target: Partner;
+/** Someone met in shared sessions, and the viewer's partner of that name who may be them. */
+export interface Namesakes {
+  person: Person;
+  partner: Partner;
 }
 
 export interface JoinedAlias {
@@ -34,43 +34,51 @@ export function findPartnerOrigin(history: PlayHistory, partnerId: string): Part
   const name = ownPartner?.name ?? player?.name;
   const isLinked = Boolean(ownPartner?.linkedUserId ?? player?.userId);
   const owner = findPerson(history, session?.creatorId ?? user.id);
-  return name && owner ? { partnerId, name, owner, isLinked } : null;
+  return name && owner ? { name, owner, isLinked } : null;
 }
 
-function listCoPlayers({ input }: PlayHistory, partnerId: string): SessionPlayer[] {
-  const playerByIdentity = new Map<string | null, SessionPlayer>();
+/** Maps each of `partnerIds` to the players of the sessions that hold it, hidden ones included. */
+function indexCoPlayers({ input }: PlayHistory, partnerIds: readonly string[]) {
+  const coPlayersByPartnerId = new Map<string | null, SessionPlayer[]>(
+    partnerIds.map((partnerId) => [partnerId, []]),
+  );
+  if (partnerIds.length === 0) return coPlayersByPartnerId;
   for (const { players } of input.endedSessions) {
-    if (!players.some((player) => player.partnerId === partnerId)) continue;
-    for (const player of players) playerByIdentity.set(player.userId ?? player.partnerId, player);
+    for (const { partnerId } of players) coPlayersByPartnerId.get(partnerId)?.push(...players);
   }
-  return [...playerByIdentity.values()];
+  return coPlayersByPartnerId;
 }
 
-/** Returns the `partners` to which the server would accept an alias from `person`. */
-function filterAllowedTargets(history: PlayHistory, person: Person, partners: readonly Partner[]) {
-  const coPlayers = listCoPlayers(history, person.key);
-  return partners.filter((partner) => {
-    try {
-      assertAliasAllowed(
-        { id: '', fromPartnerId: person.key, toPartnerId: partner.id },
-        {
-          fromLinkedUserId: person.userId,
-          toLinkedUserId: partner.linkedUserId,
-          aliases: history.input.personAliases,
-          coPlayers,
-        },
-      );
-      return true;
-    } catch (error) {
-      if (error instanceof RefusalError) return false;
-      throw error;
-    }
-  });
+/** Whether the server would accept an alias from `person` to `partner`. */
+function isAliasAllowed(
+  history: PlayHistory,
+  person: Person,
+  partner: Partner,
+  coPlayers: readonly SessionPlayer[] = [],
+): boolean {
+  try {
+    assertAliasAllowed(
+      { id: '', fromPartnerId: person.key, toPartnerId: partner.id },
+      {
+        fromLinkedUserId: person.userId,
+        toLinkedUserId: partner.linkedUserId,
+        aliases: history.input.personAliases,
+        coPlayers,
+      },
+    );
+    return true;
+  } catch (error) {
+    if (error instanceof RefusalError) return false;
+    throw error;
+  }
 }
 
 /** Lists the choices of "Same person as…" by name, except that an equal name comes first. */
 export function listAliasTargets(history: PlayHistory, person: Person): Partner[] {
-  const targets = filterAllowedTargets(history, person, history.input.partners);
+  const coPlayers = indexCoPlayers(history, [person.key]).get(person.key);
+  const targets = history.input.partners.filter((partner) =>
+    isAliasAllowed(history, person, partner, coPlayers),
+  );
   const namesake = findPartnerByName(targets, person.name);
   return targets.sort(
     (left, right) =>
@@ -83,20 +91,26 @@ export function findPartnerByName(partners: readonly Partner[], name: string): P
   return partners.find((partner) => getNameKey(partner.name) === nameKey);
 }
 
-/** Pairs each of `people` who is someone else's unlinked partner with the viewer's of that name. */
-export function listAliasSuggestions(
+/** Lists the pairs to suggest for joining. Equal names never merge without the viewer's consent. */
+export function listNamesakes(
   history: PlayHistory,
   people: readonly { person: Person }[],
-): AliasSuggestion[] {
+): Namesakes[] {
   const partnerByNameKey = new Map(
     history.input.partners.map((partner) => [getNameKey(partner.name), partner]),
   );
-  return people.flatMap(({ person }) => {
-    const namesake = partnerByNameKey.get(getNameKey(person.name));
-    if (!namesake || person.userId || person.ownPartnerId) return [];
-    const [target] = filterAllowedTargets(history, person, [namesake]);
-    const source = findPartnerOrigin(history, person.key);
-    return source && target ? [{ source, target }] : [];
+  const candidates = people.flatMap(({ person }) => {
+    const partner = person.ownPartnerId ? null : partnerByNameKey.get(getNameKey(person.name));
+    return partner ? [{ person, partner }] : [];
+  });
+  const coPlayersByPartnerId = indexCoPlayers(
+    history,
+    candidates.map(({ person }) => person.key),
+  );
+  return candidates.filter(({ person, partner }) => {
+    // An account is joined by linking the partner to it, which needs an unlinked, unaliased partner.
+    if (person.userId) return history.directory.resolvePartner(partner).key === partner.id;
+    return isAliasAllowed(history, person, partner, coPlayersByPartnerId.get(person.key));
   });
 }
 

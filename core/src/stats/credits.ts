@@ -1,3 +1,4 @@
+import { getCasualSets } from '../casualSets';
 import { isScored, type ScoredMatch } from '../roundRobin/scores';
 import type { Match, RoundRobin, Session, SessionPlayer } from '../wire/records';
 import { createSetRecord } from './setRecords';
@@ -50,22 +51,21 @@ function creditMatches(
 }
 
 function creditEnteredSets(
-  { creatorId, setsWon, setsLost }: Session,
+  session: Session,
   viewer: SessionPlayer,
   participants: readonly Participant[],
 ): SetRecord | null {
-  const isCreator = viewer.userId === creatorId;
-  if ((setsWon === null && setsLost === null) || !(isCreator || viewer.opponent)) return null;
-  const won = (isCreator ? setsWon : setsLost) ?? 0;
-  const lost = (isCreator ? setsLost : setsWon) ?? 0;
+  const sets = getCasualSets(session, viewer);
+  if (!sets) return null;
+  const isCreator = viewer.userId === session.creatorId;
   for (const participant of participants) {
     // An unmarked player's side is unknown, so a marked opponent has played only the creator.
-    if (isCreator ? participant.player.opponent : participant.player.userId === creatorId) {
-      participant.wonAgainst = won;
-      participant.lostAgainst = lost;
+    if (isCreator ? participant.player.opponent : participant.player.userId === session.creatorId) {
+      participant.wonAgainst = sets.won;
+      participant.lostAgainst = sets.lost;
     }
   }
-  return { won, lost };
+  return sets;
 }
 
 /** Returns the sets that `session` gives to `viewer`, and records them on `participants`. */

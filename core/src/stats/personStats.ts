@@ -61,8 +61,11 @@ function findUsualCourt(outings: readonly Outing[]): PlayedCourt | null {
 }
 
 /** Returns the all-time figures, or null for a former person or one with no visible session. */
-export function computePersonStats(history: PlayHistory, personKey: string): PersonStats | null {
-  const people = listPeople(history);
+export function computePersonStats(
+  history: PlayHistory,
+  personKey: string,
+  people: readonly PersonTotals[] = listPeople(history),
+): PersonStats | null {
   const personIndex = people.findIndex(({ person }) => person.key === personKey);
   const totals = people[personIndex];
   if (!totals) return null;

@@ -1,8 +1,8 @@
 import {
   findPerson,
-  listAliasSuggestions,
   listAliasTargets,
   listJoinedAliases,
+  listNamesakes,
   listPeople,
   rankPartners,
 } from '@dinkbook/core';
@@ -71,22 +71,32 @@ describe('“Same person as…”', () => {
     expect(listPeople(buildHistory('Alex', [ownSession, sharedSession]))).toHaveLength(3);
   });
 
-  test('equal names are suggested, with the owner of the other record', () => {
+  test('equal names are suggested, whatever their case and spacing', () => {
     const history = buildHistory('Alex', [ownSession, buildSession('Blair', [alex, ' MARCO'])]);
 
-    expect(listAliasSuggestions(history, listPeople(history))).toMatchObject([
-      {
-        source: { partnerId: 'Blair/ MARCO', owner: { name: 'Blair' } },
-        target: { id: 'Alex/Marco' },
-      },
+    expect(listNamesakes(history, listPeople(history))).toMatchObject([
+      { person: { key: 'Blair/ MARCO' }, partner: { id: 'Alex/Marco' } },
     ]);
   });
+
+  test.each([
+    { linkedUserId: null, expectedCount: 1 },
+    { linkedUserId: 'Another account', expectedCount: 0 },
+  ])(
+    'an account has $expectedCount suggestions when its namesake is linked to $linkedUserId',
+    ({ linkedUserId, expectedCount }) => {
+      const partners = [buildPartner('Blair', linkedUserId)];
+      const history = buildHistory('Alex', [sharedSession], { partners });
+
+      expect(listNamesakes(history, listPeople(history))).toHaveLength(expectedCount);
+    },
+  );
 
   test('a namesake who was in the same session is not suggested', () => {
     const partners = [buildPartner('Marco', 'Blair')];
     const history = buildHistory('Alex', [sharedSession], { partners });
 
-    expect(listAliasSuggestions(history, listPeople(history))).toEqual([]);
+    expect(listNamesakes(history, listPeople(history))).toEqual([]);
   });
 
   test('an alias makes one row', () => {
