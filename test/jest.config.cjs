@@ -13,7 +13,7 @@ function createProject(platform) {
   const [transformer, babelOptions] = preset.transform[SOURCE_PATTERN];
   return {
     ...preset,
-    rootDir: path.join(__dirname, '..'),
+    rootDir: path.dirname(require.resolve('../package.json')),
     roots: ['<rootDir>/test/native'],
     resolver: '<rootDir>/test/native/support/resolver.cjs',
     moduleNameMapper: {

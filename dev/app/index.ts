@@ -20,7 +20,7 @@ import { noopNotifier } from './noopNotifier';
 /** `npm run dev` serves the API on a second port. A static export is served beside it. */
 function getApiUrl(): string {
   const url = new URL('/api', window.location.href);
-  url.port = process.env.EXPO_PUBLIC_DEV_API_PORT ?? url.port;
+  url.port = (process.env.EXPO_PUBLIC_DEV_API_PORT as string | undefined) ?? url.port;
   return url.href;
 }
 
