@@ -1,4 +1,3 @@
-import { RefusalError } from '@dinkbook/core';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -7,7 +6,7 @@ import { createAccountRoutes, createSignInRoutes } from './accounts/routes';
 import { createCourtRoutes } from './courts/routes';
 import type { ServerDependencies } from './dependencies';
 import { requireCaller } from './http/authenticate';
-import { createErrorHandler } from './http/errorHandler';
+import { createErrorHandler, refuseUnknownRoute } from './http/errorHandler';
 import { createRequestLogger } from './http/requestLogger';
 import { createSyncRoutes } from './sync/routes';
 
@@ -35,9 +34,6 @@ export function createServer(dependencies: ServerDependencies): Express {
   app.use(createAccountRoutes(dependencies));
   app.use(createCourtRoutes(dependencies));
 
-  app.use(() => {
-    throw new RefusalError({ status: 404, error: 'not_found', message: 'There is no such route.' });
-  });
-  app.use(createErrorHandler(logger));
+  app.use(refuseUnknownRoute, createErrorHandler(logger));
   return app;
 }

@@ -11,15 +11,20 @@ function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-/** Runs `sql` on the PostgreSQL server's maintenance database. */
-export async function runAdminQuery(sql: string, values?: unknown[]) {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
+/** Runs `sql` on a connection of its own. */
+export async function runQuery(databaseUrl: string, sql: string, values?: unknown[]) {
+  const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
     return (await client.query(sql, values)).rows;
   } finally {
     await client.end();
   }
+}
+
+/** Runs `sql` on the PostgreSQL server's maintenance database. */
+export function runAdminQuery(sql: string, values?: unknown[]) {
+  return runQuery(getDatabaseUrl('postgres'), sql, values);
 }
 
 /** Creates a throwaway database with no tables. */

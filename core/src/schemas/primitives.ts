@@ -1,4 +1,14 @@
-import { array, boolean, number, object, string, type ISchema, type ObjectShape } from 'yup';
+import {
+  array,
+  ArraySchema,
+  boolean,
+  number,
+  object,
+  ObjectSchema,
+  string,
+  type ISchema,
+  type ObjectShape,
+} from 'yup';
 
 import { normalizeText } from '../contacts';
 
@@ -50,22 +60,40 @@ export function createIntegerSchema(min: number, max: number, message: string) {
     });
 }
 
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+/** yup converts any input of a scalar field to a string, which throws for `{ "toString": 1 }`. */
+function sanitizeField(schema: unknown, input: unknown): unknown {
+  const isScalar = !(schema instanceof ObjectSchema || schema instanceof ArraySchema);
+  return isScalar && isObject(input) ? {} : input;
+}
+
 /** Unknown keys are dropped before yup reads them: it throws on keys such as "constructor". */
 export function createObjectSchema<Shape extends ObjectShape>(shape: Shape) {
+  const fields = Object.entries(shape);
   return object(shape)
     .typeError('${path} must be an object')
-    .transform((input: unknown) =>
-      typeof input === 'object' && input !== null && !Array.isArray(input)
-        ? Object.fromEntries(Object.entries(input).filter(([key]) => Object.hasOwn(shape, key)))
-        : input,
-    );
+    .transform((input: unknown) => {
+      if (!isObject(input) || Array.isArray(input)) return input;
+      const knownFields: Record<string, unknown> = {};
+      for (const [key, schema] of fields) {
+        if (Object.hasOwn(input, key)) knownFields[key] = sanitizeField(schema, input[key]);
+      }
+      return knownFields;
+    });
 }
 
 /** An oversized array is cut to `maxLength + 1` items, so it is refused without a full scan. */
 export function createArraySchema<Item>(item: ISchema<Item>, maxLength: number, message: string) {
   return array(item)
     .typeError('${path} must be an array')
-    .transform((input: unknown) => (Array.isArray(input) ? input.slice(0, maxLength + 1) : input))
+    .transform((input: unknown) =>
+      Array.isArray(input)
+        ? input.slice(0, maxLength + 1).map((value) => sanitizeField(item, value))
+        : input,
+    )
     .max(maxLength, message);
 }
 

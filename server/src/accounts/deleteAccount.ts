@@ -1,6 +1,7 @@
 import { DEFAULT_VIEWER_STATE, NO_LINK } from '@dinkbook/core';
+import { Op } from 'sequelize';
 
-import { findRows } from '../db/batches';
+import { findRows } from '../db/rows';
 import { acquireAdvisoryLock } from '../db/queries';
 import type { ServerDependencies } from '../dependencies';
 import { describeError } from '../logger';
@@ -36,7 +37,10 @@ async function removeFromPartners(scope: ChangeScope, userId: string): Promise<v
   });
   scope.addChanges(getOwnerChanges('partners', unlinkedPartners));
   const ownPartners = await findRows(scope, database.Partner, 'ownerId', [userId]);
-  await deleteAliases(scope, { fromPartnerId: ownPartners.map((partner) => partner.id) });
+  await deleteAliases(scope, {
+    fromPartnerId: ownPartners.map((partner) => partner.id),
+    ownerId: { [Op.ne]: userId },
+  });
 }
 
 export async function deleteAccount(
@@ -46,7 +50,7 @@ export async function deleteAccount(
   const { appleRefreshToken } = await runChangeTransaction(database, async (scope) => {
     const { transaction } = scope;
     await acquireAdvisoryLock(scope, 'links', 'exclusive');
-    await lockAccounts(scope, userId, await findLinkingOwnerIds(scope, userId));
+    await lockAccounts(scope, [userId], await findLinkingOwnerIds(scope, [userId]));
     await removeFromSessions(scope, userId);
     await removeFromPartners(scope, userId);
     await database.Court.destroy({ where: { addedBy: userId, status: 'pending' }, transaction });

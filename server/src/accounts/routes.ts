@@ -1,7 +1,8 @@
 import { json, Router } from 'express';
 
 import type { ServerDependencies } from '../dependencies';
-import { authenticateRequest, getCaller } from '../http/authenticate';
+import { createAuthenticator, getCaller } from '../http/authenticate';
+import { getClientNetwork } from '../http/clientNetwork';
 import { signInWithApple } from './appleSignIn';
 import { createCodeSender } from './codeSender';
 import { deleteAccount } from './deleteAccount';
@@ -12,13 +13,14 @@ import { verifyContact } from './verifyContact';
 /** The routes that need no token. */
 export function createSignInRoutes(dependencies: ServerDependencies): Router {
   const sendCode = createCodeSender(dependencies);
+  const authenticateRequest = createAuthenticator(dependencies.database);
   const parseBody = json({ limit: '16kb' });
   const router = Router();
 
   router.post('/auth/code', parseBody, async (request, response) => {
     const contact = parseContact(request.body);
-    if ('phone' in contact) await authenticateRequest(dependencies.database, request);
-    await sendCode(contact, request.ip ?? '');
+    if ('phone' in contact) await authenticateRequest(request);
+    await sendCode(contact, getClientNetwork(request.ip ?? ''));
     response.status(204).end();
   });
 

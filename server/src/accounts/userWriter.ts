@@ -2,9 +2,9 @@ import { getUserChanges } from '@dinkbook/core';
 
 import { findSessionIds } from '../sessions/sessionQueries';
 import { findSessionChanges } from '../sync/changes';
-import type { TableWrite, Writer, WriteScope } from '../sync/writer';
+import type { TableWrite, Writer, CallerScope } from '../sync/writer';
 
-export async function openUserWriter(scope: WriteScope): Promise<Writer<TableWrite<'users'>>> {
+export async function openUserWriter(scope: CallerScope): Promise<Writer<TableWrite<'users'>>> {
   const { database, transaction, callerId } = scope;
   const user = await database.User.findByPk(callerId, { rejectOnEmpty: true, transaction });
   return {

@@ -18,7 +18,7 @@ export function openDatabase(databaseUrl: string) {
     dialectModule: pg,
     logging: false,
     define: { underscored: true, timestamps: false },
-    pool: { max: POOL_SIZE, acquire: 30 * SECOND_MS },
+    pool: { max: POOL_SIZE },
     dialectOptions: {
       keepAlive: true,
       connectionTimeoutMillis: 5 * SECOND_MS,

@@ -1,6 +1,7 @@
 import type { Request, RequestHandler, Response } from 'express';
 
 import { hashSecret } from '../accounts/secrets';
+import { createBatcher } from '../db/createBatcher';
 import type { Database } from '../db/database';
 import type { UserProfile } from '../db/models/accounts';
 import { queryRows } from '../db/queries';
@@ -12,28 +13,37 @@ export interface Caller extends UserProfile {
   changeVersion: string;
 }
 
-const CALLER_SQL = `
-  SELECT users.id, display_name AS "displayName", email, phone,
-    phone_verified AS "phoneVerified", health_sync AS "healthSync",
-    hidden_creator_ids AS "hiddenCreatorIds", $tokenHash::text AS "tokenHash",
-    coalesce((SELECT version FROM change_counters WHERE user_id = users.id), 0) AS "changeVersion"
-  FROM users
-  WHERE id = (SELECT user_id FROM auth_tokens WHERE token_hash = $tokenHash)`;
+const CALLERS_SQL = `
+  SELECT id, display_name AS "displayName", email, phone, phone_verified AS "phoneVerified",
+    health_sync AS "healthSync", hidden_creator_ids AS "hiddenCreatorIds",
+    token_hash AS "tokenHash",
+    coalesce((SELECT version FROM change_counters WHERE user_id = id), 0) AS "changeVersion"
+  FROM auth_tokens JOIN users ON id = user_id
+  WHERE token_hash = ANY($tokenHashes)`;
 
-/** Returns the account of the request's bearer token, or throws a 401 RefusalError. */
-export async function authenticateRequest(database: Database, request: Request): Promise<Caller> {
-  const token = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-  if (!token) throw createUnauthorizedError();
-  const [caller] = await queryRows<Caller>({ database }, CALLER_SQL, {
-    tokenHash: hashSecret(token),
+export function getBearerToken(request: Request): string | undefined {
+  return /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+}
+
+/** The returned function resolves with the token's account, or throws a 401 RefusalError. */
+export function createAuthenticator(database: Database) {
+  const findCaller = createBatcher(async (tokenHashes: string[]) => {
+    const callers = await queryRows<Caller>({ database }, CALLERS_SQL, { tokenHashes });
+    return tokenHashes.map((hash) => callers.find((caller) => caller.tokenHash === hash));
   });
-  if (!caller) throw createUnauthorizedError();
-  return caller;
+
+  return async function authenticateRequest(request: Request): Promise<Caller> {
+    const token = getBearerToken(request);
+    const caller = token && (await findCaller(hashSecret(token)));
+    if (!caller) throw createUnauthorizedError();
+    return caller;
+  };
 }
 
 export function requireCaller(database: Database): RequestHandler {
+  const authenticateRequest = createAuthenticator(database);
   return async (request, response, next) => {
-    response.locals.caller = await authenticateRequest(database, request);
+    response.locals.caller = await authenticateRequest(request);
     next();
   };
 }

@@ -30,6 +30,10 @@ function findRefusal(error: unknown): WriteRefusal | null {
   return null;
 }
 
+export function refuseUnknownRoute(): never {
+  throw new RefusalError({ status: 404, error: 'not_found', message: 'There is no such route.' });
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const sendRetryable = ({ status, retryAfterSeconds, body }: RetryableError) =>

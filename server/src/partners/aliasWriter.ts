@@ -1,18 +1,12 @@
-import {
-  assertAliasAllowed,
-  createDeletedError,
-  createForbiddenError,
-  createMissingRecordError,
-  type PersonAlias,
-  type PlayerIdentity,
-} from '@dinkbook/core';
+import { createForbiddenError, type PersonAlias, type PlayerIdentity } from '@dinkbook/core';
 import type { WhereOptions } from 'sequelize';
 
 import type { PersonAliasRow } from '../db/models/partners';
 import { queryRows } from '../db/queries';
 import { getOwnerChanges, type ChangeScope } from '../sync/changes';
 import { saveTombstones } from '../sync/tombstones';
-import type { TableWrite, Writer, WriteScope } from '../sync/writer';
+import type { TableWrite, Writer, CallerScope } from '../sync/writer';
+import { assertAliasPutAllowed, type AliasState } from './aliasState';
 
 const CO_PLAYERS_SQL = `
   SELECT DISTINCT partner_id AS "partnerId", user_id AS "userId" FROM session_players
@@ -32,37 +26,27 @@ export async function deleteAliases(
   addChanges(getOwnerChanges('person_aliases', aliases));
 }
 
-async function assertPutAllowed(scope: WriteScope, alias: PersonAlias): Promise<void> {
+async function loadAliasState(scope: CallerScope, alias: PersonAlias): Promise<AliasState> {
   const { database, transaction, callerId } = scope;
   const tombstone = await database.Tombstone.findOne({
     where: { tableName: 'person_aliases', recordId: alias.id },
     transaction,
   });
-  if (tombstone) throw createDeletedError('link between two people');
-
-  const target = await database.Partner.findByPk(alias.toPartnerId, { transaction });
-  if (target?.ownerId !== callerId) throw createMissingRecordError('partner', 'toPartnerId');
-  if (target.deletedAt) throw createDeletedError('partner');
-
-  const source = await database.Partner.findByPk(alias.fromPartnerId, { transaction });
-  const coPlayers = await queryRows<PlayerIdentity>(scope, CO_PLAYERS_SQL, {
-    callerId,
-    partnerId: alias.fromPartnerId,
-  });
-  if (!source || (source.ownerId !== callerId && coPlayers.length === 0)) {
-    throw createMissingRecordError('player', 'fromPartnerId');
-  }
-
-  assertAliasAllowed(alias, {
-    fromLinkedUserId: source.linkedUserId,
-    toLinkedUserId: target.linkedUserId,
+  return {
+    ownerId: callerId,
+    isDeleted: tombstone !== null,
+    source: await database.Partner.findByPk(alias.fromPartnerId, { transaction }),
+    target: await database.Partner.findByPk(alias.toPartnerId, { transaction }),
     aliases: await database.PersonAlias.findAll({ where: { ownerId: callerId }, transaction }),
-    coPlayers,
-  });
+    coPlayers: await queryRows<PlayerIdentity>(scope, CO_PLAYERS_SQL, {
+      callerId,
+      partnerId: alias.fromPartnerId,
+    }),
+  };
 }
 
-/** Aliases are made one at a time, by hand, so each write goes straight to the database. */
-export function openAliasWriter(scope: WriteScope): Writer<TableWrite<'person_aliases'>> {
+/** Alias writes are rare, so they are not batched. */
+export function openAliasWriter(scope: CallerScope): Writer<TableWrite<'person_aliases'>> {
   const { database, transaction, callerId: ownerId } = scope;
   return {
     async applyWrite(write) {
@@ -75,7 +59,7 @@ export function openAliasWriter(scope: WriteScope): Writer<TableWrite<'person_al
         return;
       }
 
-      await assertPutAllowed(scope, write.payload);
+      assertAliasPutAllowed(write.payload, await loadAliasState(scope, write.payload));
       await stored?.destroy({ transaction });
       await deleteAliases(scope, { ownerId, fromPartnerId: write.payload.fromPartnerId });
       const alias = await database.PersonAlias.create(

@@ -57,7 +57,7 @@ export async function linkPartners(
     isReplacedByLink(partner, { linkedUserId: userId, linkSource }),
   );
   const ownerIds = partners.map((partner) => partner.ownerId);
-  await lockAccounts(scope, userId, ownerIds);
+  await lockAccounts(scope, [userId], ownerIds);
   if (partners.length === 0) return;
 
   await database.Partner.update(

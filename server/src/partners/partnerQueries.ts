@@ -1,10 +1,10 @@
 import type { PartnerPayload, WriteOperation } from '@dinkbook/core';
 import { Op } from 'sequelize';
 
-import { indexById } from '../db/batches';
+import { indexById } from '../db/rows';
 import type { Database } from '../db/database';
 import { queryRows } from '../db/queries';
-import type { WriteScope } from '../sync/writer';
+import type { CallerScope } from '../sync/writer';
 import type { PartnerState, PartnerWrite } from './partnerState';
 
 const VERIFIED_CONTACTS_SQL = `
@@ -48,7 +48,7 @@ export async function countNewContacts(
 }
 
 export async function loadPartnerState(
-  scope: WriteScope,
+  scope: CallerScope,
   writes: readonly PartnerWrite[],
 ): Promise<PartnerState> {
   const { database, transaction, callerId } = scope;

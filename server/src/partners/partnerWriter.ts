@@ -1,6 +1,6 @@
 import type { PartnerRow } from '../db/models/partners';
 import { getOwnerChanges } from '../sync/changes';
-import type { Writer, WriteScope } from '../sync/writer';
+import type { Writer, CallerScope } from '../sync/writer';
 import { deleteAliases } from './aliasWriter';
 import { updatePartnerSessions } from './linking';
 import { loadPartnerState } from './partnerQueries';
@@ -17,7 +17,7 @@ const EDITABLE_ATTRIBUTES: (keyof PartnerRow)[] = [
 ];
 
 export async function openPartnerWriter(
-  scope: WriteScope,
+  scope: CallerScope,
   writes: readonly PartnerWrite[],
 ): Promise<Writer<PartnerWrite>> {
   const { database, transaction } = scope;

@@ -1,4 +1,4 @@
-import { indexById } from '../db/batches';
+import { indexById } from '../db/rows';
 import { queryRows } from '../db/queries';
 import type { WriteScope } from '../sync/writer';
 import { findStoredSessions } from './sessionQueries';
@@ -7,20 +7,21 @@ import { getSessionId, type SessionState, type SessionWrite } from './sessionSta
 interface Reference {
   kind: 'session' | 'tombstone' | 'court' | 'partner' | 'player' | 'roundRobin' | 'match';
   id: string;
+  ownerId: string | null;
   linkedUserId: string | null;
 }
 
 const REFERENCES_SQL = `
-  SELECT 'partner' AS kind, id, linked_user_id AS "linkedUserId" FROM partners
-    WHERE id = ANY($partnerIds) AND owner_id = $callerId
-  UNION ALL SELECT 'court', id, NULL FROM courts
-    WHERE id = ANY($courtIds) AND (status = 'approved' OR added_by = $callerId)
-  UNION ALL SELECT 'tombstone', record_id, NULL FROM tombstones
-    WHERE record_id = ANY($sessionIds) AND table_name = 'sessions'
-  UNION ALL SELECT 'session', id, NULL FROM sessions WHERE id = ANY($sessionIds)
-  UNION ALL SELECT 'player', id, NULL FROM session_players WHERE id = ANY($playerIds)
-  UNION ALL SELECT 'roundRobin', id, NULL FROM round_robins WHERE id = ANY($roundRobinIds)
-  UNION ALL SELECT 'match', id, NULL FROM matches WHERE id = ANY($matchIds)`;
+  SELECT 'partner' AS kind, id, owner_id AS "ownerId", linked_user_id AS "linkedUserId"
+    FROM partners WHERE id = ANY($partnerIds)
+  UNION ALL SELECT 'court', id, CASE status WHEN 'pending' THEN added_by END, NULL
+    FROM courts WHERE id = ANY($courtIds)
+  UNION ALL SELECT 'tombstone', record_id, NULL, NULL
+    FROM tombstones WHERE record_id = ANY($sessionIds) AND table_name = 'sessions'
+  UNION ALL SELECT 'session', id, NULL, NULL FROM sessions WHERE id = ANY($sessionIds)
+  UNION ALL SELECT 'player', id, NULL, NULL FROM session_players WHERE id = ANY($playerIds)
+  UNION ALL SELECT 'roundRobin', id, NULL, NULL FROM round_robins WHERE id = ANY($roundRobinIds)
+  UNION ALL SELECT 'match', id, NULL, NULL FROM matches WHERE id = ANY($matchIds)`;
 
 /** Loads every record that `writes` name. New sessions alone cost one query. */
 export async function loadSessionState(
@@ -33,7 +34,6 @@ export async function loadSessionState(
   const players = payloads.flatMap((payload) => payload.players);
   const roundRobins = payloads.flatMap((payload) => payload.roundRobin ?? []);
   const references = await queryRows<Reference>(scope, REFERENCES_SQL, {
-    callerId: scope.callerId,
     sessionIds: writes.map(getSessionId),
     courtIds: payloads.flatMap((payload) => payload.courtId ?? []),
     partnerIds: [...new Set(players.flatMap((player) => player.partnerId ?? []))],
@@ -51,7 +51,7 @@ export async function loadSessionState(
     nestedKeys: new Set(
       selectReferences('player', 'roundRobin', 'match').map(({ kind, id }) => `${kind}:${id}`),
     ),
-    courtIds: new Set(selectIds('court')),
+    courts: indexById(selectReferences('court')),
     partners: indexById(selectReferences('partner')),
   };
 }

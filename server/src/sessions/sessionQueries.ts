@@ -1,7 +1,7 @@
 import type { Session } from '@dinkbook/core';
 import type { WhereOptions } from 'sequelize';
 
-import { createRowBatch, findRows, indexById, insertRowBatches } from '../db/batches';
+import { createRowBatch, findRows, indexById, insertRowBatches } from '../db/rows';
 import type { SessionPlayerRow } from '../db/models/sessions';
 import type { TransactionScope } from '../db/queries';
 import { toSessionRecord } from './sessionRecord';

@@ -16,10 +16,10 @@ export interface SessionState {
   deletedSessionIds: Set<string>;
   /** The nested ids in use: `player:<id>`, `roundRobin:<id>` and `match:<id>`. */
   nestedKeys: Set<string>;
-  /** The courts that the caller can see. */
-  courtIds: ReadonlySet<string>;
-  /** The caller's partners, deleted ones included. */
-  partners: ReadonlyMap<string, { linkedUserId: string | null }>;
+  /** `ownerId` is set while a court is pending, and so visible to its author alone. */
+  courts: ReadonlyMap<string, { ownerId: string | null }>;
+  /** Deleted partners included. */
+  partners: ReadonlyMap<string, { ownerId: string | null; linkedUserId: string | null }>;
 }
 
 export function getSessionId(write: SessionWrite): string {
@@ -36,14 +36,21 @@ function getNestedKeys(stored: StoredSession | undefined): string[] {
 }
 
 /** A suggested court can be rejected while a session waits offline. Its name is then enough. */
-function resolveCourt(state: SessionState, payload: SessionPayload): SessionPayload {
-  if (!payload.courtId || state.courtIds.has(payload.courtId)) return payload;
+function resolveCourt(
+  state: SessionState,
+  payload: SessionPayload,
+  callerId: string,
+): SessionPayload {
+  if (!payload.courtId) return payload;
+  const court = state.courts.get(payload.courtId);
+  if (court && (!court.ownerId || court.ownerId === callerId)) return payload;
   if (!payload.courtText) throw createMissingRecordError('court', 'courtId');
   return { ...payload, courtId: null };
 }
 
 /** Returns the session as `write` leaves it, or undefined for a delete. */
-function getNextSession(state: SessionState, write: SessionWrite, callerId: string, now: Date) {
+function getNextSession(state: SessionState, write: SessionWrite, now: Date) {
+  const { callerId } = write;
   const stored = state.sessions.get(getSessionId(write));
   if (write.table === 'sessions' && stored && stored.session.creatorId !== callerId) {
     throw createForbiddenError();
@@ -57,10 +64,13 @@ function getNextSession(state: SessionState, write: SessionWrite, callerId: stri
     }
     return applyViewerPut(write.payload, stored, callerId);
   }
-  return applySessionPut(resolveCourt(state, write.payload), stored, {
+  return applySessionPut(resolveCourt(state, write.payload, callerId), stored, {
     creatorId: callerId,
-    findPartner: (partnerId) => state.partners.get(partnerId),
     now,
+    findPartner(partnerId) {
+      const partner = state.partners.get(partnerId);
+      return partner?.ownerId === callerId ? partner : undefined;
+    },
   });
 }
 
@@ -68,14 +78,10 @@ function getNextSession(state: SessionState, write: SessionWrite, callerId: stri
  * Applies `write` to `state`, and returns the accounts whose view of the session changes.
  * Throws a RefusalError before it changes anything.
  */
-export function applySessionWrite(
-  state: SessionState,
-  write: SessionWrite,
-  { callerId, now }: { callerId: string; now: Date },
-): string[] {
+export function applySessionWrite(state: SessionState, write: SessionWrite, now: Date): string[] {
   const sessionId = getSessionId(write);
   const stored = state.sessions.get(sessionId);
-  const next = getNextSession(state, write, callerId, now);
+  const next = getNextSession(state, write, now);
   const storedKeys = getNestedKeys(stored);
   const nextKeys = getNestedKeys(next);
   if (nextKeys.some((key) => state.nestedKeys.has(key) && !storedKeys.includes(key))) {
@@ -90,6 +96,6 @@ export function applySessionWrite(
     state.sessions.delete(sessionId);
     state.deletedSessionIds.add(sessionId);
   }
-  if (write.table === 'session_players') return [callerId];
+  if (write.table === 'session_players') return [write.callerId];
   return [stored, next].flatMap((version) => (version ? getViewerIds(version) : []));
 }

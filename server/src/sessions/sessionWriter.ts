@@ -16,7 +16,7 @@ export async function openSessionWriter(
   return {
     applyWrite(write) {
       const recordId = getSessionId(write);
-      const viewerIds = applySessionWrite(state, write, scope);
+      const viewerIds = applySessionWrite(state, write, scope.now);
       changedIds.add(recordId);
       scope.addChanges(viewerIds.map((userId) => ({ userId, tableName: 'sessions', recordId })));
     },

@@ -1,7 +1,7 @@
-import { RefusalError, type WriteOperation, type WriteResult } from '@dinkbook/core';
+import { RefusalError, type WriteResult } from '@dinkbook/core';
 
 import { openUserWriter } from '../accounts/userWriter';
-import { queryRows } from '../db/queries';
+import { createBatcher } from '../db/createBatcher';
 import type { ServerDependencies } from '../dependencies';
 import { openAliasWriter } from '../partners/aliasWriter';
 import { openPartnerWriter } from '../partners/partnerWriter';
@@ -9,20 +9,22 @@ import { openSessionWriter } from '../sessions/sessionWriter';
 import { runChangeTransaction } from './changes';
 import { lockForWrites } from './lockForWrites';
 import { getOperations, toRefusal, type ParsedWrite } from './parseWrites';
-import type { TableWrite, Writer, WriteScope } from './writer';
+import { reserveWriteIds } from './writeIds';
+import type { CallerScope, CallerWrite, TableWrite, Writer, WriteScope } from './writer';
 
-type OpenWriter<Write extends WriteOperation = WriteOperation> = (
-  scope: WriteScope,
+type OpenWriter<Write extends CallerWrite = CallerWrite> = (
+  scope: CallerScope,
   writes: Write[],
 ) => Writer<Write> | Promise<Writer<Write>>;
 
-/** Consecutive writes that share a writer, with the invalid writes that lie among them. */
+/** Consecutive writes that share a writer. Invalid writes have none. */
 interface WriteGroup {
   openWriter?: OpenWriter;
+  callerId: string;
   writes: ParsedWrite[];
 }
 
-const WRITER_BY_TABLE: { [Table in WriteOperation['table']]: OpenWriter<TableWrite<Table>> } = {
+const WRITER_BY_TABLE: { [Table in CallerWrite['table']]: OpenWriter<TableWrite<Table>> } = {
   users: openUserWriter,
   partners: openPartnerWriter,
   sessions: openSessionWriter,
@@ -30,73 +32,66 @@ const WRITER_BY_TABLE: { [Table in WriteOperation['table']]: OpenWriter<TableWri
   person_aliases: openAliasWriter,
 };
 
-const RESERVE_WRITE_IDS_SQL = `
-  INSERT INTO applied_writes (user_id, write_id) SELECT $callerId, unnest($writeIds::uuid[])
-  ON CONFLICT DO NOTHING
-  RETURNING write_id AS "writeId"`;
+const MAX_WRITES_IN_SHARED_TRANSACTION = 5;
 
 function groupWrites(writes: readonly ParsedWrite[]): WriteGroup[] {
   const groups: WriteGroup[] = [];
   for (const write of writes) {
-    const openWriter = write.operation && (WRITER_BY_TABLE[write.operation.table] as OpenWriter);
-    const lastGroup = groups.at(-1);
-    if (lastGroup && (!openWriter || openWriter === lastGroup.openWriter)) {
-      lastGroup.writes.push(write);
-    } else {
-      groups.push({ openWriter, writes: [write] });
-    }
+    const { callerId, operation } = write;
+    const openWriter = operation && (WRITER_BY_TABLE[operation.table] as OpenWriter);
+    const group = groups.at(-1);
+    const servesCaller = openWriter === openSessionWriter || callerId === group?.callerId;
+    if (group && group.openWriter === openWriter && servesCaller) group.writes.push(write);
+    else groups.push({ openWriter, callerId, writes: [write] });
   }
   return groups;
 }
 
-/** Marks the writes as applied, and returns the ids of those that were not so already. */
-async function reserveWriteIds(scope: WriteScope, writes: readonly ParsedWrite[]) {
-  const rows = await queryRows<{ writeId: string }>(scope, RESERVE_WRITE_IDS_SQL, {
-    callerId: scope.callerId,
-    writeIds: writes.flatMap((write) => write.writeId ?? []),
-  });
-  return new Set(rows.map((row) => row.writeId));
-}
-
 async function applyInOrder(scope: WriteScope, writes: readonly ParsedWrite[]) {
-  await lockForWrites(scope, getOperations(writes));
-  const unappliedIds = await reserveWriteIds(scope, writes);
+  await lockForWrites(scope, writes);
+  const writeIds = await reserveWriteIds(scope, writes);
   const results: WriteResult[] = [];
 
   for (const group of groupWrites(writes)) {
-    const writer = await group.openWriter?.(scope, getOperations(group.writes));
-    for (const { id, writeId, operation, refusal } of group.writes) {
+    const callerScope = { ...scope, callerId: group.callerId };
+    const writer = await group.openWriter?.(callerScope, getOperations(group.writes));
+    for (const write of group.writes) {
       try {
-        if (writeId === null || unappliedIds.has(writeId)) {
-          if (refusal) throw new RefusalError(refusal);
-          await writer?.applyWrite(operation);
-          unappliedIds.delete(writeId);
+        if (!writeIds.isApplied(write)) {
+          if (write.refusal) throw new RefusalError(write.refusal);
+          await writer?.applyWrite(write.operation);
+          writeIds.markApplied(write);
         }
-        results.push({ id, ok: true });
+        results.push({ id: write.id, ok: true });
       } catch (error) {
-        results.push({ id, ok: false, ...toRefusal(error) });
+        results.push({ id: write.id, ok: false, ...toRefusal(error) });
       }
     }
     await writer?.flushWrites?.();
   }
 
-  // A refused write may be sent again under its id, once the write that it depends on is fixed.
-  if (unappliedIds.size > 0) {
-    await scope.database.AppliedWrite.destroy({
-      where: { userId: scope.callerId, writeId: [...unappliedIds] },
-      transaction: scope.transaction,
-    });
-  }
+  await writeIds.releaseUnapplied();
   return results;
 }
 
-/** Applies `writes` in order, in one transaction, and returns one result for each. */
-export function applyWrites(
-  { database, clock }: ServerDependencies,
-  callerId: string,
-  writes: readonly ParsedWrite[],
-): Promise<WriteResult[]> {
-  return runChangeTransaction(database, (scope) =>
-    applyInOrder({ ...scope, callerId, now: new Date(clock.getNowMs()) }, writes),
-  );
+/** The returned function applies one call's writes in order, and resolves after their commit. */
+export function createWriteApplier({ database, clock }: ServerDependencies) {
+  const applyInTransaction = (writes: ParsedWrite[]) =>
+    runChangeTransaction(database, (scope) =>
+      applyInOrder({ ...scope, now: new Date(clock.getNowMs()) }, writes),
+    );
+
+  const applyInSharedTransaction = createBatcher(async (calls: ParsedWrite[][]) => {
+    const results = await applyInTransaction(calls.flat());
+    return calls.map((writes) => results.splice(0, writes.length));
+  });
+
+  // Nearly every call is one score or one session, whose cost is mostly that of the transaction.
+  // Other calls can be slow or wait for wider locks, so they would hold up those sharing it.
+  return function applyWrites(writes: ParsedWrite[]): Promise<WriteResult[]> {
+    const canShare =
+      writes.length <= MAX_WRITES_IN_SHARED_TRANSACTION &&
+      writes.every((write) => write.operation?.table === 'sessions');
+    return canShare ? applyInSharedTransaction(writes) : applyInTransaction(writes);
+  };
 }

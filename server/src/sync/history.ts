@@ -7,7 +7,7 @@ import {
 } from '@dinkbook/core';
 import { Op, Transaction } from 'sequelize';
 
-import { findRows } from '../db/batches';
+import { findRows } from '../db/rows';
 import type { Database } from '../db/database';
 import type { TransactionScope } from '../db/queries';
 import type { Caller } from '../http/authenticate';

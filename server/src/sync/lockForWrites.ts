@@ -1,30 +1,30 @@
-import type { WriteOperation } from '@dinkbook/core';
-
-import { findRows } from '../db/batches';
-import { acquireAdvisoryLock } from '../db/queries';
+import { acquireAdvisoryLock, type TransactionScope } from '../db/queries';
+import { findRows } from '../db/rows';
 import { findLinkingOwnerIds, lockAccounts } from './locks';
-import type { WriteScope } from './writer';
+import { getOperations, type ParsedWrite } from './parseWrites';
 
 /** Takes every lock that `writes` need before the first is applied, in the order of locks.ts. */
 export async function lockForWrites(
-  scope: WriteScope,
-  writes: readonly WriteOperation[],
+  scope: TransactionScope,
+  writes: readonly ParsedWrite[],
 ): Promise<void> {
-  const renamesCaller = writes.some(
-    (write) => write.table === 'users' && write.payload.displayName,
+  const operations = getOperations(writes);
+  const renamedUserIds = operations.flatMap((operation) =>
+    operation.table === 'users' && operation.payload.displayName ? operation.callerId : [],
   );
-  if (renamesCaller) {
+  if (renamedUserIds.length > 0) {
     await acquireAdvisoryLock(scope, 'links', 'exclusive');
-  } else if (writes.some(({ table }) => table === 'partners' || table === 'person_aliases')) {
+  } else if (operations.some(({ table }) => table === 'partners' || table === 'person_aliases')) {
     await acquireAdvisoryLock(scope, 'links', 'shared');
   }
 
-  const viewedSessionIds = writes.flatMap((write) =>
-    write.table === 'session_players' ? write.payload.sessionId : [],
+  const viewedSessionIds = operations.flatMap((operation) =>
+    operation.table === 'session_players' ? operation.payload.sessionId : [],
   );
   const viewedSessions = await findRows(scope, scope.database.Session, 'id', viewedSessionIds);
-  await lockAccounts(scope, scope.callerId, [
+  const callerIds = [...new Set(writes.map((write) => write.callerId))];
+  await lockAccounts(scope, callerIds, [
     ...viewedSessions.map((session) => session.creatorId),
-    ...(renamesCaller ? await findLinkingOwnerIds(scope, scope.callerId) : []),
+    ...(await findLinkingOwnerIds(scope, renamedUserIds)),
   ]);
 }

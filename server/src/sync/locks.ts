@@ -7,30 +7,27 @@
 // 3. Rows of `change_counters`, in id order, in the last statement.
 
 import { queryRows, type TransactionScope } from '../db/queries';
+import { findRows, indexById } from '../db/rows';
 import { createUnauthorizedError } from '../http/errors';
 
 const LOCK_ACCOUNTS_SQL = 'SELECT id FROM users WHERE id = ANY($ids) ORDER BY id FOR NO KEY UPDATE';
 
-/** Throws a 401 RefusalError when the account `userId` was deleted in the meantime. */
+/** Throws a 401 RefusalError when one of `callerIds` was deleted in the meantime. */
 export async function lockAccounts(
   scope: TransactionScope,
-  userId: string,
+  callerIds: readonly string[],
   otherUserIds: readonly string[],
 ): Promise<void> {
-  const ids = [userId, ...otherUserIds];
-  const users = await queryRows<{ id: string }>(scope, LOCK_ACCOUNTS_SQL, { ids });
-  if (!users.some((user) => user.id === userId)) throw createUnauthorizedError();
+  const ids = [...callerIds, ...otherUserIds];
+  const users = indexById(await queryRows<{ id: string }>(scope, LOCK_ACCOUNTS_SQL, { ids }));
+  if (!callerIds.every((id) => users.has(id))) throw createUnauthorizedError();
 }
 
-/** Returns the other accounts that can log a session with `userId`. */
+/** Returns the other accounts that can log a session with one of `userIds`. */
 export async function findLinkingOwnerIds(
-  { database, transaction }: TransactionScope,
-  userId: string,
+  scope: TransactionScope,
+  userIds: readonly string[],
 ): Promise<string[]> {
-  const partners = await database.Partner.findAll({
-    attributes: ['ownerId'],
-    where: { linkedUserId: userId },
-    transaction,
-  });
+  const partners = await findRows(scope, scope.database.Partner, 'linkedUserId', userIds);
   return partners.map((partner) => partner.ownerId);
 }

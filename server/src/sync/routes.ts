@@ -6,7 +6,7 @@ import type { ServerDependencies } from '../dependencies';
 import { getCaller } from '../http/authenticate';
 import { createRateLimiter, type RateLimit } from '../http/rateLimiter';
 import { countNewContacts } from '../partners/partnerQueries';
-import { applyWrites } from './applyWrites';
+import { createWriteApplier } from './applyWrites';
 import { readChangedRecords } from './history';
 import { getOperations, parseWrites } from './parseWrites';
 
@@ -28,15 +28,16 @@ export function createSyncRoutes(dependencies: ServerDependencies): Router {
   const { database, clock } = dependencies;
   const writeLimiter = createRateLimiter(database, WRITE_LIMIT);
   const newContactLimiter = createRateLimiter(database, NEW_CONTACT_LIMIT);
+  const applyWrites = createWriteApplier(dependencies);
   const router = Router();
 
   router.post('/sync', async (request, response) => {
     const callerId = getCaller(response).id;
-    const writes = parseWrites(request.body, clock.getNowMs());
+    const writes = parseWrites(request.body, callerId, clock.getNowMs());
     const newContactCount = await countNewContacts(database, callerId, getOperations(writes));
     if (newContactCount > 0) await newContactLimiter.consumeQuota(callerId, newContactCount);
     await writeLimiter.consumeQuota(callerId, writes.length);
-    response.json(await applyWrites(dependencies, callerId, writes));
+    response.json(await applyWrites(writes));
   });
 
   router.get('/history', async (request, response) => {
