@@ -13,6 +13,7 @@ import {
   getIds,
   getLosingScores,
   logSession,
+  savePartner,
   scoreMatch,
   seedServerSessions,
   setUpServer,
@@ -54,6 +55,19 @@ describe('a restart', () => {
     const device = await createOfflineDevice({ ...history, endedSessions });
 
     expect(getIds(device.getSnapshot().endedSessions)).toEqual(getIds(endedSessions));
+  });
+
+  it('shows the last edit when only one of two acknowledged writes was removed', async () => {
+    const device = await createSignedInDevice();
+    const partner = await savePartner(device, { name: 'Dan' });
+    await savePartner(device, { ...partner, name: 'Dana' });
+    let removalCount = 0;
+    device.storage.shouldReject = ({ method }) => method === 'removeItems' && ++removalCount === 2;
+    expect(await device.account.sync.syncNow()).toBe(false);
+
+    await device.launch();
+
+    expect(device.getSnapshot().partners).toMatchObject([{ name: 'Dana' }]);
   });
 
   it('reads any amount of data in four storage calls', async () => {
