@@ -1,4 +1,4 @@
-export interface StorageCall {
+interface StorageCall {
   method: 'getAllKeys' | 'getItems' | 'setItem' | 'removeItems';
   keys: readonly string[];
 }

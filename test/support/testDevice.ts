@@ -8,8 +8,6 @@ import type { Account, AuthController } from '@dinkbook/mobile/src/services/type
 import { createManualClock } from './manualClock';
 import { createMemoryStorage, createMemoryTokenStore } from './memoryStorage';
 
-export type TestDevice = ReturnType<typeof createTestDevice>;
-
 /** Gives one app process its access to the device, and withdraws it when the process is killed. */
 function createProcess() {
   const cleanupFunctions = new Set<() => void>();

@@ -3,14 +3,14 @@ import { text as readText } from 'node:stream/consumers';
 import { createApiClient } from './apiClient';
 import { listenOnLoopback } from './testServer';
 
-export interface ProxiedRequest {
+interface ProxiedRequest {
   method: string;
   path: string;
   query: URLSearchParams;
   body: any;
 }
 
-export interface ProxiedResponse {
+interface ProxiedResponse {
   status: number;
   /** A string is sent as it is, and anything else as JSON. */
   body: any;

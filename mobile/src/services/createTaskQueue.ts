@@ -1,6 +1,6 @@
 import { ignoreError } from './errors';
 
-export type EnqueueTask = <Result>(task: () => Result | Promise<Result>) => Promise<Result>;
+type EnqueueTask = <Result>(task: () => Result | Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. A failure stops no later task. */
 export function createTaskQueue(): EnqueueTask {

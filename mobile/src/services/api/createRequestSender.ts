@@ -12,7 +12,7 @@ export interface Authorization {
 }
 
 /** Resolves with the response body. Rejects with an ApiError or a NetworkError. */
-export type SendRequest = <Body = void>(config: AxiosRequestConfig) => Promise<Body>;
+type SendRequest = <Body = void>(config: AxiosRequestConfig) => Promise<Body>;
 
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;

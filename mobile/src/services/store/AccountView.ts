@@ -51,8 +51,9 @@ export class AccountView implements AccountStore {
     this.user = serverCopy.user;
     this.personAliases = replayPersonAliases(source);
     this.syncStateIndex = new SyncStateIndex(queue);
-    for (const record of serverCopy.partners.getRecords())
+    for (const record of serverCopy.partners.getRecords()) {
       this.partners.setRecord(record.id, record);
+    }
     for (const record of serverCopy.sessions.getRecords()) this.setSession(record.id, record);
     this.replayRecords(queue.getRecordIds());
     this.observable = createObservable(this.buildSnapshot());
