@@ -1,4 +1,4 @@
-import type { Court, SessionFields, StatsRange } from '@dinkbook/core';
+import type { Court, RecordKind, SessionFields, StatsRange } from '@dinkbook/core';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -24,7 +24,7 @@ export type RootParamList = {
   SessionDetail: { sessionId: string };
   NewRoundRobin: { court?: CourtChoice; partnerIds?: string[] } | undefined;
   RoundRobinLive: { sessionId: string };
-  People: { range: StatsRange };
+  People: { range: StatsRange; recordKind?: RecordKind };
   Person: { personKey: string };
   CourtDetail: { court: Court };
   SuggestCourt: undefined;

@@ -1,4 +1,4 @@
-import { listHistoryMonths } from '@dinkbook/core';
+import { findPerson, listHistoryMonths } from '@dinkbook/core';
 import { useMemo, useState } from 'react';
 
 import { HistoryFilters, type HistoryFilterChoices } from '../components/history/HistoryFilters';
@@ -13,7 +13,8 @@ import { usePlayHistory } from '../hooks/usePlayHistory';
 export function HistoryScreen() {
   const history = usePlayHistory();
   const [filters, setFilters] = useState<HistoryFilterChoices>({});
-  const personKey = filters.person?.key;
+  // A person's key changes when they are linked or joined to another.
+const personKey = filters.person && (findPerson(history, filters.person.key) ?? filters.person).key;
   const courtKey = filters.court?.key;
   const months = useMemo(
     () => listHistoryMonths(history, { personKey, courtKey }),
