@@ -12,7 +12,7 @@ export interface SearchScope {
   viewerId: string;
 }
 
-export interface SearchArea extends Coordinates {
+interface SearchArea extends Coordinates {
   radiusKm: number;
 }
 

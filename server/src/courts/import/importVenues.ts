@@ -6,7 +6,7 @@ import { buildSearchColumns } from '../searchKeys';
 import { planImport, type StoredVenue } from './planImport';
 import type { Venue } from './types';
 
-export interface ImportCounts {
+interface ImportCounts {
   addedCount: number;
   updatedCount: number;
   unchangedCount: number;

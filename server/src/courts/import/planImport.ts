@@ -10,7 +10,7 @@ export interface StoredVenue extends Venue {
   id: string;
 }
 
-export interface ImportPlan {
+interface ImportPlan {
   addedVenues: StoredVenue[];
   updatedVenues: StoredVenue[];
   renamedCourtIds: string[];
