@@ -20,6 +20,7 @@ export function EditSessionScreen({ navigation, route }: ScreenProps<'EditSessio
       title="Edit session"
       sessionId={session.id}
       isRoundRobin={session.kind === 'round_robin'}
+      isHealthEligible={session.healthWritten || session.healthOptOut}
       defaultValues={toFormValues(session, context.livePartnerIds)}
       onSave={(values) =>
         actions.saveSession(applyFormValues(toSessionPayload(session), values, context), {

@@ -14,7 +14,8 @@ export function HistoryScreen() {
   const history = usePlayHistory();
   const [filters, setFilters] = useState<HistoryFilterChoices>({});
   // A person's key changes when they are linked or joined to another.
-const personKey = filters.person && (findPerson(history, filters.person.key) ?? filters.person).key;
+  const personKey =
+    filters.person && (findPerson(history, filters.person.key) ?? filters.person).key;
   const courtKey = filters.court?.key;
   const months = useMemo(
     () => listHistoryMonths(history, { personKey, courtKey }),

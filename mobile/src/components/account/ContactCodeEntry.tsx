@@ -10,11 +10,19 @@ interface ContactCodeEntryProps {
 
 /** Proves a contact of the signed-in account. */
 export function ContactCodeEntry({ contact, onVerified }: ContactCodeEntryProps) {
-  const { requests } = useAccount();
+  const { requests, sync } = useAccount();
+
+  async function verifyCode(code: string) {
+    await requests.verifyContact(contact, code);
+    // The proved contact can link past sessions, which the next screen should already show.
+    await sync.syncNow();
+    onVerified();
+  }
+
   return (
     <CodeEntry
       contact={contact}
-      onVerify={(code) => requests.verifyContact(contact, code).then(onVerified)}
+      onVerify={verifyCode}
       onResend={() => requests.requestContactCode(contact)}
     />
   );

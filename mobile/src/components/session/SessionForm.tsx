@@ -33,6 +33,8 @@ interface SessionFormProps {
   isRoundRobin?: boolean;
   defaultValues: SessionFormValues;
   template?: SessionTemplate;
+  /** False for a session from before Health sync was on, which never gets a workout. */
+  isHealthEligible?: boolean;
   onSave: (values: SessionFormValues) => Promise<void>;
   onSaved: () => void;
 }
@@ -43,6 +45,7 @@ export function SessionForm({
   isRoundRobin = false,
   defaultValues,
   template,
+  isHealthEligible = true,
   onSave,
   onSaved,
 }: SessionFormProps) {
@@ -118,7 +121,7 @@ export function SessionForm({
           <StartField control={control} />
         </Section>
         {!isRoundRobin && <SetsField control={control} />}
-        {health && healthSync && (
+        {health && healthSync && isHealthEligible && (
           <CardList>
             <Controller
               control={control}
