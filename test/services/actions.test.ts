@@ -6,12 +6,12 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { buildCasualSession, finishRoundRobin } from '../support/apiClientPayloads';
 import {
-  savePartner,
   editSession,
   findKeys,
   getIds,
   getLosingScores,
   logSession,
+  savePartner,
   scoreMatch,
   setUpServer,
   startRoundRobin,

@@ -6,7 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { createEmail, signUp } from '../support/apiClient';
 import { createPhone } from '../support/apiClientPayloads';
 import { dropRequest } from '../support/testDeviceNetwork';
-import { savePartner, getIds, logSession, setUpServer, waitUntil } from './harness';
+import { getIds, logSession, savePartner, setUpServer, waitUntil } from './harness';
 
 const { getServer, createDevice, createSignedInDevice } = setUpServer();
 

@@ -1,5 +1,5 @@
 import { MAX_WRITES_PER_SYNC, recordScore } from '@dinkbook/core';
-import { afterAll, beforeAll, onTestFinished, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
 
 import { createApiClient, createEmail, createPut } from '../support/apiClient';
 import { buildCasualSession, buildPartner, buildRoundRobin } from '../support/apiClientPayloads';
@@ -86,3 +86,13 @@ export async function seedServerSessions({ api, userId }, sessionCount: number) 
 
 export const findKeys = ({ storage }, keyPart: string): string[] =>
   [...storage.items.keys()].filter((key) => key.includes(keyPart));
+
+export async function findServerSession({ api }, sessionId: string) {
+  return (await api.pull()).sessions.find(({ id }) => id === sessionId);
+}
+
+export async function discardOnlyRefusedWrite(device) {
+  const { refusedWrites } = device.getSnapshot();
+  expect(refusedWrites).toHaveLength(1);
+  await device.account.actions.discardRefusedWrite(refusedWrites[0].write.id);
+}

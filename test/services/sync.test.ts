@@ -4,12 +4,12 @@ import { createDelete, createPut } from '../support/apiClient';
 import { buildCasualSession } from '../support/apiClientPayloads';
 import { createErrorResponse, dropRequest, dropResponse } from '../support/testDeviceNetwork';
 import {
-  savePartner,
   editSession,
   findKeys,
   getIds,
   getLosingScores,
   logSession,
+  savePartner,
   scoreMatch,
   seedServerSessions,
   setUpServer,

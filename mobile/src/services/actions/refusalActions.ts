@@ -12,16 +12,13 @@ import { getDependencyIds, isRefusedAsDeleted, type PendingWrite } from '../stor
 import { queueOperations, type ActionContext } from './actionContext';
 import { findRefusedWrite } from './partnerActions';
 
-/** Returns the queued writes that wait for the server to create the partner. */
-function findWaitingWrites({ serverCopy, queue }: ActionContext, partnerId: string) {
-  const provesPartnerExists = (write: PendingWrite) =>
-    !write.lastError || isRefusedAsDeleted(write);
-  if (
-    serverCopy.hasRecord(partnerId) ||
-    queue.getRecordWrites(partnerId).some(provesPartnerExists)
-  ) {
-    return [];
-  }
+/** Whether the server has refused every write that would have created the partner. */
+function isCreationRefused({ serverCopy, queue }: ActionContext, partnerId: string): boolean {
+  const isRefused = (write: PendingWrite) => write.lastError !== null && !isRefusedAsDeleted(write);
+  return !serverCopy.hasRecord(partnerId) && queue.getRecordWrites(partnerId).every(isRefused);
+}
+
+function findDependentWrites({ queue }: ActionContext, partnerId: string): PendingWrite[] {
   return [...queue.getWrites()].filter(({ write }) => getDependencyIds(write).includes(partnerId));
 }
 
@@ -34,7 +31,8 @@ export async function discardRefusedWrite(context: ActionContext, writeId: strin
   const refusedWrite = context.queue.getWrite(writeId);
   if (!refusedWrite?.lastError) return;
   const { recordId: id, write } = refusedWrite;
-  if (write.table === 'partners' && findWaitingWrites(context, id).length > 0) {
+  const isNewPartner = write.table === 'partners' && isCreationRefused(context, id);
+  if (isNewPartner && findDependentWrites(context, id).length > 0) {
     // An incomplete server copy cannot prove that the delete below harms no existing partner.
     if (!context.serverCopy.hasCompletedFirstPull) {
       throw createInvalidInputError('Your history is still loading. Try again once it has synced.');
@@ -100,6 +98,8 @@ export async function replaceRefusedPartner(
   const refusedWrite = findRefusedWrite(context, refusedId);
   const refused = context.view.getPartner(refusedId);
   if (!refusedWrite || !refused) return;
+  // After a refused rename no session can move, because a stored row's identity is fixed.
+  if (!isCreationRefused(context, refusedId)) return discardWrite(context, refusedWrite);
   const existing = context.view.getPartner(existingId);
   if (!existing) throw createDeletedError('partner');
 
@@ -107,7 +107,7 @@ export async function replaceRefusedPartner(
     ...createMergeOperations(refused, existing),
     ...createMoveOperations(context, refusedId, existing),
   ];
-  for (const write of findWaitingWrites(context, refusedId)) context.queue.resetAttempts(write);
+  for (const write of findDependentWrites(context, refusedId)) context.queue.resetAttempts(write);
   // The discard comes last, so that a kill in between leaves the clash flagged for another try.
   await queueOperations(context, operations);
   await discardWrite(context, refusedWrite);
