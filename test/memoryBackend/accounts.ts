@@ -8,6 +8,7 @@ import {
   hashCode,
 } from '@dinkbook/server/src/accounts/codes';
 import { createContactTakenError } from '@dinkbook/server/src/accounts/verifyContact';
+import { applySessionWrite } from '@dinkbook/server/src/sessions/sessionState';
 import { DEFAULT_SERVER_SETTINGS } from '@dinkbook/server/src/settings';
 
 import {
@@ -76,7 +77,17 @@ export function verifyContact(store, user, { contact, code }, nowMs) {
 
 export function deleteUser(store, userId) {
   store.users.delete(userId);
-  deleteValues(store.sessions, ({ session }) => session.creatorId === userId);
+  for (const { session } of selectValues(
+    store.sessions,
+    (stored) => stored.session.creatorId === userId,
+  )) {
+    applySessionWrite(store, {
+      callerId: userId,
+      table: 'sessions',
+      op: 'delete',
+      payload: session,
+    });
+  }
   deleteValues(store.partners, (partner) => partner.ownerId === userId);
   deleteValues(
     store.aliases,

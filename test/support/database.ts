@@ -38,9 +38,10 @@ export async function createEmptyDatabase() {
   };
 }
 
-/** Creates a throwaway database, migrated and open. */
-export async function createTestDatabase() {
+/** Creates a throwaway database, restores `dumpSql` into it, then migrates and opens it. */
+export async function createTestDatabase(dumpSql?: string) {
   const { name, url, drop } = await createEmptyDatabase();
+  if (dumpSql) await runQuery(url, dumpSql);
   const database = openDatabase(url);
   await migrateDatabase(database);
   return {

@@ -36,8 +36,9 @@ export async function startTestServer({
   logger = createLogger('error'),
   settings = {},
   limitsCodes = false,
+  dumpSql = undefined,
 } = {}) {
-  const { database, url: databaseUrl, drop } = await createTestDatabase();
+  const { database, url: databaseUrl, drop } = await createTestDatabase(dumpSql);
   const app = createServer({
     database,
     mail,

@@ -14,12 +14,15 @@ import {
   type ChangeScope,
 } from '../sync/changes';
 import { findLinkingOwnerIds, lockAccounts } from '../sync/locks';
+import { saveTombstones } from '../sync/tombstones';
 
 /** Deletes the account's own sessions, and makes it "Former player" in those of others. */
 async function removeFromSessions(scope: ChangeScope, userId: string): Promise<void> {
   const { database, transaction } = scope;
   const changes = await findSessionChanges(scope, await findSessionIds(scope, { userId }));
   scope.addChanges(changes.filter((change) => change.userId !== userId));
+  const ownSessionIds = await findSessionIds(scope, { userId, partnerId: null });
+  await saveTombstones(scope, 'sessions', ownSessionIds);
   await database.Session.destroy({ where: { creatorId: userId }, transaction });
   await database.SessionPlayer.update(
     { userId: null, partnerId: null, ...DEFAULT_VIEWER_STATE },

@@ -12,13 +12,12 @@ const VERIFIED_CONTACTS_SQL = `
   UNION ALL
   SELECT phone, id FROM users WHERE phone = ANY($contacts) AND phone_verified AND id <> $callerId`;
 
-const CO_PLAYERS_SQL = `
-  SELECT candidate_id AS id FROM unnest($candidateIds::uuid[]) AS candidate_id
-  WHERE candidate_id <> $callerId AND EXISTS (
-    SELECT FROM session_players AS caller JOIN session_players AS candidate USING (session_id)
-    WHERE caller.user_id = $callerId AND caller.position IS NOT NULL
-      AND candidate.user_id = candidate_id AND candidate.position IS NOT NULL
-  )`;
+const CO_PLAYER_SQL = `
+  SELECT candidate.user_id AS id
+  FROM session_players AS caller JOIN session_players AS candidate USING (session_id)
+  WHERE caller.user_id = $callerId AND caller.position IS NOT NULL
+    AND candidate.user_id = $candidateId AND candidate.position IS NOT NULL
+  LIMIT 1`;
 
 const NEW_CONTACTS_SQL = `
   SELECT unnest($contacts::text[])
@@ -47,10 +46,19 @@ export async function countNewContacts(
   return (await queryRows({ database }, NEW_CONTACTS_SQL, { contacts, ownerId })).length;
 }
 
+/** Returns the write's `playedWithUserId` if that other account shares a session with the caller. */
+export async function findCoPlayerIds(scope: CallerScope, write: PartnerWrite) {
+  const { callerId } = scope;
+  const candidateId = write.op === 'put' ? write.payload.playedWithUserId : null;
+  if (!candidateId || candidateId === callerId) return new Set<string>();
+  const rows = await queryRows<{ id: string }>(scope, CO_PLAYER_SQL, { callerId, candidateId });
+  return new Set(rows.map(({ id }) => id));
+}
+
 export async function loadPartnerState(
   scope: CallerScope,
   writes: readonly PartnerWrite[],
-): Promise<PartnerState> {
+): Promise<Omit<PartnerState, 'coPlayerIds'>> {
   const { database, transaction, callerId } = scope;
   const namedIds = writes.map((write) => write.payload.id);
   const owner = await database.User.findByPk(callerId, { rejectOnEmpty: true, transaction });
@@ -63,14 +71,9 @@ export async function loadPartnerState(
     callerId,
     contacts: getContacts(writes),
   });
-  const coPlayers = await queryRows<{ id: string }>(scope, CO_PLAYERS_SQL, {
-    callerId,
-    candidateIds: getPartnerPayloads(writes).flatMap((payload) => payload.playedWithUserId ?? []),
-  });
   return {
     owner,
     partners: indexById(partners),
     accountIdsByContact: new Map(accounts.map(({ contact, id }) => [contact, id])),
-    coPlayerIds: new Set(coPlayers.map(({ id }) => id)),
   };
 }

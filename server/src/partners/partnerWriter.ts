@@ -3,7 +3,7 @@ import { getOwnerChanges } from '../sync/changes';
 import type { Writer, CallerScope } from '../sync/writer';
 import { deleteAliases } from './aliasWriter';
 import { updatePartnerSessions } from './linking';
-import { loadPartnerState } from './partnerQueries';
+import { findCoPlayerIds, loadPartnerState } from './partnerQueries';
 import { getNextPartner, type PartnerWrite } from './partnerState';
 
 const EDITABLE_ATTRIBUTES: (keyof PartnerRow)[] = [
@@ -22,11 +22,11 @@ export async function openPartnerWriter(
 ): Promise<Writer<PartnerWrite>> {
   const { database, transaction } = scope;
   const state = await loadPartnerState(scope, writes);
-  const loadedRows = new Map(state.partners);
+  let storedRows = new Map(state.partners);
 
   function affectsSessions(row: PartnerRow): boolean {
-    const loadedRow = loadedRows.get(row.id);
-    return row.name !== loadedRow?.name || row.linkedUserId !== loadedRow.linkedUserId;
+    const storedRow = storedRows.get(row.id);
+    return row.name !== storedRow?.name || row.linkedUserId !== storedRow.linkedUserId;
   }
 
   async function updateRows(rows: PartnerRow[]): Promise<void> {
@@ -37,23 +37,29 @@ export async function openPartnerWriter(
     });
     await updatePartnerSessions(scope, rows.filter(affectsSessions));
     const deletedIds = rows.flatMap((row) => (row.deletedAt ? row.id : []));
-    await deleteAliases(scope, { toPartnerId: deletedIds });
+    if (deletedIds.length > 0) await deleteAliases(scope, { toPartnerId: deletedIds });
   }
 
-  return {
-    applyWrite(write) {
-      state.partners.set(write.payload.id, getNextPartner(state, write, scope.now));
-    },
+  async function flushWrites(): Promise<void> {
+    const changedRows = [...state.partners.values()].filter(
+      (row) => row !== storedRows.get(row.id),
+    );
+    // Updates come first, because they can free a name that a new partner takes.
+    await updateRows(changedRows.filter((row) => storedRows.has(row.id)));
+    const newRows = changedRows.filter((row) => !storedRows.has(row.id));
+    await database.Partner.bulkCreate(newRows, { transaction });
+    scope.addChanges(getOwnerChanges('partners', changedRows));
+    storedRows = new Map(state.partners);
+  }
 
-    async flushWrites() {
-      const changedRows = [...state.partners.values()].filter(
-        (row) => row !== loadedRows.get(row.id),
-      );
-      // Updates come first, because they can free a name that a new partner takes.
-      await updateRows(changedRows.filter((row) => loadedRows.has(row.id)));
-      const newRows = changedRows.filter((row) => !loadedRows.has(row.id));
-      await database.Partner.bulkCreate(newRows, { transaction });
-      scope.addChanges(getOwnerChanges('partners', changedRows));
-    },
-  };
+  async function applyWrite(write: PartnerWrite): Promise<void> {
+    const coPlayerIds = await findCoPlayerIds(scope, write);
+    const row = getNextPartner({ ...state, coPlayerIds }, write, scope.now);
+    state.partners.set(row.id, row);
+    // A new link changes who shares past sessions, which a later `playedWithUserId` depends on.
+    const storedRow = storedRows.get(row.id);
+    if (storedRow && storedRow.linkedUserId !== row.linkedUserId) await flushWrites();
+  }
+
+  return { applyWrite, flushWrites };
 }
