@@ -9,18 +9,18 @@ export interface SampleAccountHolder extends SamplePlayer {
   email: string;
 }
 
-export const ALEX = { name: 'Alex Rivera', email: 'alex@example.com', skill: 0.75 };
-export const DANA = { name: 'Dana Whitfield', email: 'dana@example.com', skill: 0.6 };
-export const MARCUS = { name: 'Marcus Chen', email: 'marcus@example.com', skill: 0.7 };
-export const PRIYA = { name: 'Priya Nair', email: 'priya@example.com', skill: 0.5 };
+export const ALEX = { name: 'Alex', email: 'alex@example.com', skill: 0.75 };
+export const DANA = { name: 'Dana', email: 'dana@example.com', skill: 0.6 };
+export const MARCUS = { name: 'Marcus', email: 'marcus@example.com', skill: 0.7 };
+export const PRIYA = { name: 'Priya', email: 'priya@example.com', skill: 0.5 };
 
 export const ACCOUNT_HOLDERS: readonly SampleAccountHolder[] = [ALEX, DANA, MARCUS, PRIYA];
 
 /** Has an e-mail and no account, so signing up brings the past sessions. */
-export const LATE_JOINER = { name: 'Sam Okafor', email: 'sam@example.com', skill: 0.45 };
+export const LATE_JOINER = { name: 'Sam', email: 'sam@example.com', skill: 0.45 };
 
 /** Players without an account, who are in Alex's partner list only. */
 export const GUESTS: readonly SamplePlayer[] = [
   LATE_JOINER,
-  { name: 'Jo Lindqvist', email: null, skill: 0.35 },
+  { name: 'Jo', email: null, skill: 0.35 },
 ];

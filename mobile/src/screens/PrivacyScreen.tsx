@@ -40,7 +40,7 @@ const SECTIONS = [
       {
         icon: 'heart',
         title: 'Apple Health',
-        text: 'Dinkbook writes a workout’s type, start and end, and remembers which workout it wrote. It reads nothing else.',
+        text: 'Dinkbook writes a workout’s type, start and end, and reads nothing else. This phone remembers which workouts it wrote until you delete your account.',
       },
     ],
   },

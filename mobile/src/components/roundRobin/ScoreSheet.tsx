@@ -4,7 +4,9 @@ import { useState } from 'react';
 import { useAdapters } from '../../context/appContexts';
 import type { PeopleByPlayerId } from '../../format/roundRobin';
 import { useAction } from '../../hooks/useAction';
+import { getErrorMessage } from '../../services/errors';
 import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/ErrorText';
 import { Sheet, useCloseSheet } from '../ui/Sheet';
 import type { MatchSelection } from './matchSides';
 import { QuickScoreForm } from './QuickScoreForm';
@@ -30,11 +32,15 @@ function ScoreEditor({
   const [isTyping, setIsTyping] = useState(false);
   // Read once, so the sheet keeps its height while it closes after a first score.
   const [showsClearButton] = useState(canClear && isScored(match));
-  const saveScore = useAction(async (score: MatchScore | null) => {
-    await onSave(match, score);
-    haptics.playImpact();
-    closeSheet();
-  });
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const saveScore = useAction(
+    async (score: MatchScore | null) => {
+      await onSave(match, score);
+      haptics.playImpact();
+      closeSheet();
+    },
+    (error) => setErrorMessage(getErrorMessage(error)),
+  );
   const formProps = {
     match,
     people,
@@ -48,6 +54,7 @@ function ScoreEditor({
       ) : (
         <QuickScoreForm {...formProps} initialWinningSide={selection.winningSide} />
       )}
+      <ErrorText message={errorMessage} />
       {showsClearButton && (
         <Button
           label="Clear score"

@@ -16,7 +16,10 @@ export interface AvatarPerson {
 function getAvatarColor(person: AvatarPerson, colors: ThemeColors) {
   if (person.isViewer) return colors.viewerAvatar;
   if (person.isFormer) return colors.formerAvatar;
-  const nameHash = [...person.name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const nameHash = [...person.name].reduce(
+    (sum, character, index) => sum + character.charCodeAt(0) * (index + 1),
+    0,
+  );
   return avatarColors[nameHash % avatarColors.length];
 }
 
