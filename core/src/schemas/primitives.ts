@@ -17,6 +17,9 @@ const TIMESTAMP_PATTERN = /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\u0000-\u001f\u007f\ud800-\udfff]/u;
 
+// Unicode normalisation is quadratic in a run of combining marks. Longer text fails any limit.
+const MAX_NORMALIZED_LENGTH = 2000;
+
 /** Disables yup's type coercion. Its `strict()` would disable default values as well. */
 function keepInput(_cast: unknown, input: unknown): unknown {
   return input;
@@ -31,7 +34,9 @@ export function createStringSchema(normalize: (text: string) => string | null) {
 
 /** Single-line text. Blank input becomes null, and the length counts code points. */
 export function createTextSchema(maxLength: number) {
-  return createStringSchema((text) => normalizeText(text) || null)
+  return createStringSchema((text) =>
+    text.length > MAX_NORMALIZED_LENGTH ? text : normalizeText(text) || null,
+  )
     .test({
       name: 'max-length',
       message: `Use ${maxLength} characters or fewer.`,

@@ -2,12 +2,12 @@ import type { Partner } from '../wire/records';
 import type { PartnerPayload } from '../wire/sync';
 import { RefusalError } from './RefusalError';
 
-export type PartnerLink = Pick<Partner, 'linkedUserId' | 'linkSource'>;
+type PartnerLink = Pick<Partner, 'linkedUserId' | 'linkSource'>;
 
 type LinkedContacts = PartnerLink & Pick<Partner, 'email' | 'phone'>;
 
 /** Returns the id of the account, other than the owner's, that has verified `contact`. */
-export type FindAccountId = (contact: string) => string | undefined;
+type FindAccountId = (contact: string) => string | undefined;
 
 export const NO_LINK: PartnerLink = { linkedUserId: null, linkSource: null };
 

@@ -17,7 +17,7 @@ export interface PlayerResolutionContext {
   findPartner: (partnerId: string) => { linkedUserId: string | null } | undefined;
 }
 
-export interface PlayerNames {
+interface PlayerNames {
   /** The linked account's display name. */
   displayName: string | null;
   /** The creator's name for the partner, or null once that partner is deleted. */

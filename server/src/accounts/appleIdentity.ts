@@ -5,7 +5,7 @@ import { RetryableError } from '../http/errors';
 import { APPLE_ISSUER, type AppleGateway } from './appleGateway';
 import { hashSecret } from './secrets';
 
-export interface AppleIdentity {
+interface AppleIdentity {
   appleSubject: string;
   /** Null unless Apple has verified it. */
   email: string | null;

@@ -8,7 +8,7 @@ import type { ServerDependencies } from '../dependencies';
 import { runChangeTransaction, type ChangeScope } from '../sync/changes';
 import { hashSecret } from './secrets';
 
-export interface CodeAttempt {
+interface CodeAttempt {
   contact: Contact;
   code: string;
   /** 422 for a signed-in user, whom a 401 would sign out. */

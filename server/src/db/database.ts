@@ -12,10 +12,19 @@ export type Database = ReturnType<typeof openDatabase>;
 
 const POOL_SIZE = 10;
 
+// Sequelize adds its error listener a tick after connecting. A connection that PostgreSQL ends
+// within that tick would crash the process; with this listener, only its first query fails.
+class GuardedClient extends pg.Client {
+  constructor(config: pg.ClientConfig) {
+    super(config);
+    this.on('error', () => {});
+  }
+}
+
 /** Connects on first use. `database.sequelize.close()` ends the connections. */
 export function openDatabase(databaseUrl: string) {
   const sequelize = new Sequelize(databaseUrl, {
-    dialectModule: pg,
+    dialectModule: { ...pg, Client: GuardedClient },
     logging: false,
     define: { underscored: true, timestamps: false },
     pool: { max: POOL_SIZE },

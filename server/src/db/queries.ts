@@ -12,7 +12,7 @@ export interface QueryScope {
 
 export type TransactionScope = Required<QueryScope>;
 
-export type LockMode = 'shared' | 'exclusive';
+type LockMode = 'shared' | 'exclusive';
 
 const ADVISORY_LOCK_KEYS = { migrations: 1, links: 2 };
 

@@ -2,7 +2,7 @@ import type { Attributes, Model, ModelStatic, WhereOptions } from 'sequelize';
 
 import { queryRows, type QueryScope } from './queries';
 
-export interface RowBatch {
+interface RowBatch {
   tableName: string;
   /** The rows as a JSON array, keyed by column name. */
   rowsJson: string;

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@dinkbook/core';
 import { createTransport } from 'nodemailer';
 
-export interface MailMessage {
+interface MailMessage {
   to: string;
   subject: string;
   text: string;

@@ -1,6 +1,6 @@
 import type { MailSender } from './mail';
 
-export interface SmsMessage {
+interface SmsMessage {
   /** In E.164. */
   to: string;
   text: string;

@@ -10,7 +10,7 @@ import type { SessionPlayerRow } from '../db/models/sessions';
 import type { StoredSession } from './storedSession';
 
 /** The named records that sessions refer to, by id. */
-export interface NameSources {
+interface NameSources {
   users: ReadonlyMap<string | null, { displayName: string | null }>;
   partners: ReadonlyMap<string | null, { name: string | null }>;
   courts: ReadonlyMap<string | null, { name: string }>;

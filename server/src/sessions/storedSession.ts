@@ -18,7 +18,7 @@ export interface StoredSession {
   matches: MatchRow[];
 }
 
-export interface SessionPutContext extends Omit<PlayerResolutionContext, 'storedPlayers'> {
+interface SessionPutContext extends Omit<PlayerResolutionContext, 'storedPlayers'> {
   now: Date;
 }
 

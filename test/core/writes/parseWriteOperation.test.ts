@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addRound, HOUR_MS, parseWriteOperation, RefusalError } from '@dinkbook/core';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { buildCasualSession, buildPartner, buildRoundRobin } from '../../support/apiClientPayloads';
 
@@ -101,6 +101,13 @@ describe('parseWriteOperation', () => {
     ['phone', '555 0100'],
   ])('refuses a partner whose %s is "%s"', (field, value) => {
     expectRefusal('partners', buildPartner({ [field]: value }), field);
+  });
+
+  it('refuses very long text without normalising it', () => {
+    const normalize = vi.spyOn(String.prototype, 'normalize');
+    onTestFinished(() => normalize.mockRestore());
+    expectRefusal('partners', buildPartner({ name: '\u0301\u0316'.repeat(5000) }), 'name');
+    expect(normalize).not.toHaveBeenCalled();
   });
 
   it('refuses a partner who is in a session twice', () => {
