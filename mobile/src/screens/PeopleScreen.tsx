@@ -66,9 +66,7 @@ export function PeopleScreen({ route }: ScreenProps<'People'>) {
           onChange={setMetric}
         />
       </View>
-      {/* The key resets the scroll position when the rows are replaced. */}
       <PeopleList
-        key={`${range}/${metric}/${isSearching}`}
         people={stats.people}
         metric={metric}
         query={query}

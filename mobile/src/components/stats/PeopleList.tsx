@@ -4,8 +4,8 @@ import {
   sortByRecord,
   type PersonTotals,
 } from '@dinkbook/core';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -22,7 +22,13 @@ const ORDER_DESCRIPTIONS: Record<PersonMetric, string> = {
   against: `Toughest first, from ${MIN_RANKED_SET_COUNT} sets`,
 };
 
-function rankPeople(people: readonly PersonTotals[], metric: PersonMetric) {
+interface RankedPerson {
+  totals: PersonTotals;
+  /** Null for a record with too few sets. */
+  rank: number | null;
+}
+
+function rankPeople(people: readonly PersonTotals[], metric: PersonMetric): RankedPerson[] {
   const sortedPeople = metric === 'sessions' ? people : sortByRecord(people, metric);
   return sortedPeople.map((totals, index) => ({
     totals,
@@ -43,8 +49,13 @@ export function PeopleList({ people, metric, query, header, emptyState }: People
   const rankedPeople = useMemo(() => rankPeople(people, metric), [people, metric]);
   const rows = filterByName(rankedPeople, query, ({ totals }) => totals.person.name);
   const maxSessionCount = people[0]?.sessionCount ?? 0;
+  const listRef = useRef<FlashListRef<RankedPerson>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [metric, query]);
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={({ totals }) => totals.person.key}
       renderItem={({ item }) => (

@@ -12,7 +12,7 @@ import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
 import { RecordBar, ShareBar } from './Bars';
-import { formatSpokenRecord, formatWinPercentage } from './statsText';
+import { formatWinPercentage } from './statsText';
 
 export type PersonMetric = 'sessions' | RecordKind;
 
@@ -30,18 +30,11 @@ export function PersonRow({ totals, rank, metric, maxSessionCount, style }: Pers
   const { person, sessionCount } = totals;
   const ownerLabel = usePartnerOwnerLabel(person);
   const sets = metric === 'sessions' ? null : totals[metric];
-  const hasSets = countSets(sets) > 0;
   const countText = sets
     ? formatCount(countSets(sets), 'set')
     : formatCount(sessionCount, 'session');
   return (
     <Touchable
-      aria-label={joinDetails(
-        person.name,
-        ownerLabel,
-        countText,
-        hasSets && formatSpokenRecord(sets),
-      )}
       onPress={() => navigation.navigate('Person', { personKey: person.key })}
       style={[styles.row, style]}
     >
@@ -62,7 +55,7 @@ export function PersonRow({ totals, rank, metric, maxSessionCount, style }: Pers
           </AppText>
         )}
         {!sets && <ShareBar fraction={sessionCount / maxSessionCount} />}
-        {sets && hasSets && (
+        {sets && countSets(sets) > 0 && (
           <>
             <RecordBar sets={sets} />
             <AppText variant="help" color="muted">

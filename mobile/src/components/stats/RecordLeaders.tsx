@@ -8,7 +8,6 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { joinDetails } from '../../format/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
@@ -61,7 +60,6 @@ function LeaderCard({ people, kind }: RecordLeadersProps & { kind: RecordKind })
   const result = `${verb} ${sets[outcome]} of ${countSets(sets)} sets`;
   return (
     <Card
-      aria-label={joinDetails(title, person.name, result)}
       onPress={() => navigation.navigate('Person', { personKey: person.key })}
       style={styles.card}
     >
