@@ -42,7 +42,7 @@ test('one player logs a round robin and an offline session, and a later partner 
   await expectStats(dana.page, { sessions: '2 sessions', sets: '2–1' });
   await openTab(dana.page, 'History');
   await expect(getButton(dana.page, /Logged by Alex/)).toHaveCount(2);
-  await tapButton(dana.page, /^Round robin · /);
+  await tapButton(dana.page, /^Round robin: /);
   await expect(getMatches(dana.page)).toHaveCount(3);
   await expect(getButton(dana.page, /^Match \d/)).toHaveCount(0);
 });
@@ -82,7 +82,7 @@ test('acceptance 3: three players get three singles matches and sit out once eac
 test('acceptance 4: a score of 11–11 is blocked with an error', async ({ server, openDevice }) => {
   const { page } = await openDevice({ account: await signUpAlex(server) });
   await startRoundRobin(page, PARTNER_NAMES);
-  await tapButton(page, 'You & Dana won match 1');
+  await tapButton(page, 'Winner of match 1: You & Dana');
   await tapButton(page, 'Type scores');
   await getField(page, 'Score for You & Dana').fill('11');
   await getField(page, 'Score for Marco & Priya').fill('11');
@@ -103,9 +103,7 @@ test('acceptance 5: a finished round robin reaches History and Stats', async ({
   await expect(getHeading(page, 'Final standings')).toBeVisible();
   await tapButton(page, 'Back');
   await openTab(page, 'History');
-  await expect(getSessionCards(page)).toHaveAccessibleName(
-    /^Round robin.*won 2, lost 1 · 3rd of 4/,
-  );
+  await expect(getSessionCards(page)).toHaveAccessibleName(/^Round robin.*won 2, lost 1.*3rd of 4/);
   await expectStats(page, { sessions: '1 session', sets: '2–1' });
 });
 
@@ -117,7 +115,7 @@ test('acceptance 6: a casual session reaches History and raises the count by one
   await expect(page.getByRole('group', { name: '0 sessions this month' })).toBeVisible();
   await logSession(page, { court: 'Behind the school', partners: ['Dana'] });
   await openTab(page, 'History');
-  await expect(getSessionCards(page)).toHaveAccessibleName(/Behind the school.* 1 h · with Dana/);
+  await expect(getSessionCards(page)).toHaveAccessibleName(/Behind the school.* 1 h with Dana/);
   await expectStats(page, { sessions: '1 session' });
 });
 

@@ -15,7 +15,7 @@ export const getHeading = (page: Page, name: string | RegExp) =>
 export const getText = (page: Page, text: string | RegExp) =>
   page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
 
-export const getSessionCards = (page: Page) => getButton(page, /^(Session|Round robin) · /);
+export const getSessionCards = (page: Page) => getButton(page, /^(Session|Round robin): /);
 
 export const getStandingRows = (page: Page) =>
   page.getByLabel(/^Rank \d: /).filter({ visible: true });
@@ -79,7 +79,7 @@ export async function startRoundRobin(page: Page, partners: string[]) {
 }
 
 export async function scoreMatch(page: Page, order: number, winners: string, losingScore: number) {
-  await tapButton(page, `${winners} won match ${order}`);
+  await tapButton(page, `Winner of match ${order}: ${winners}`);
   await tapButton(page.getByRole('dialog'), String(losingScore));
   await waitForSheetClosed(page);
 }

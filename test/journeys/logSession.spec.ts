@@ -31,7 +31,7 @@ test('a repeat session takes 3 taps from Home and no keyboard', async ({ server,
     await expect(page.locator('input:focus')).toHaveCount(0);
     await tapButton(page, 'Save');
   });
-  await expect(getButton(page, /Riverside Park.*1 h 30 min · with Dana/)).toHaveCount(2);
+  await expect(getButton(page, /Riverside Park.*1 h 30 min with Dana/)).toHaveCount(2);
   expect(tapCount).toBe(3);
 });
 

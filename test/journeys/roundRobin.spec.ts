@@ -99,7 +99,7 @@ test.describe('a running round robin', () => {
   });
 
   test('remembers the game target after a restart', async () => {
-    await tapButton(page, 'You & Dana won match 1');
+    await tapButton(page, 'Winner of match 1: You & Dana');
     await page.getByRole('radio', { name: 'Game to 15' }).click();
     await expect(page.getByRole('radio', { name: 'Game to 15' })).toBeChecked();
     await device.restartApp();
@@ -129,7 +129,7 @@ test.describe('a running round robin', () => {
   test('asks about abandoning, and counts the scored match', async () => {
     await scoreMatch(page, 1, 'You & Dana', 7);
     await tapButton(page, 'Finish');
-    await answerDialog(page, 'Abandon and keep scores');
+    await answerDialog(page, 'Mark as abandoned');
     await expect(getHeading(page, 'Abandoned')).toBeVisible();
     await tapButton(page, 'Back');
     await expectStats(page, { sessions: '1 session', sets: '1–0' });
@@ -154,7 +154,7 @@ test.describe('a running round robin', () => {
     await expect(getText(dana.page, 'Live now')).toBeVisible();
     await tapButton(dana.page, 'Watch');
     await expect(getMatches(dana.page)).toHaveCount(3);
-    await expect(getButton(dana.page, / won match /)).toHaveCount(0);
+    await expect(getButton(dana.page, /^Winner of match /)).toHaveCount(0);
     await scoreFirstRound(page);
     await expect(getStandingRows(dana.page).first()).toHaveAccessibleName(
       /^Rank 1: You.*31 points/,
@@ -214,7 +214,7 @@ test.describe('a result', () => {
 
   test('starts the same group with Play again', async () => {
     await tapButton(device.page, 'Play again');
-    await expect(getButton(device.page, 'You & Dana won match 1')).toBeVisible();
+    await expect(getButton(device.page, 'Winner of match 1: You & Dana')).toBeVisible();
   });
 
   test('passes a corrected score on to a partner', async ({ server, openDevice }) => {

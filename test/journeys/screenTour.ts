@@ -53,7 +53,7 @@ export async function visitRoundRobinScreens(page: Page, inspectScreen: InspectS
   await getHeading(page, 'Standings').waitFor();
   await inspectScreen('live-unscored');
   for (const losingScore of ['7', '9']) {
-    await getButton(page, / won match /)
+    await getButton(page, /^Winner of match /)
       .first()
       .click();
     await tapButton(page, losingScore);
@@ -66,7 +66,7 @@ export async function visitRoundRobinScreens(page: Page, inspectScreen: InspectS
   await tapButton(page, 'Back');
   await inspectScreen('home');
   await tapButton(page, 'Resume');
-  await getButton(page, / won match /)
+  await getButton(page, /^Winner of match /)
     .last()
     .click();
   await tapButton(page, 'Type scores');
@@ -96,7 +96,7 @@ export async function visitSessionScreens(page: Page, inspectScreen: InspectScre
   await inspectScreen('log-session-search');
   await tapButton(page, /^Maple Grove Park/);
   await tapButton(page, 'Save');
-  await getButton(page, /^Session · /)
+  await getButton(page, /^Session: /)
     .first()
     .click();
   await inspectScreen('session');

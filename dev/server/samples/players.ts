@@ -11,10 +11,10 @@ export interface SampleAccountHolder extends SamplePlayer {
 
 export const ALEX = { name: 'Alex', email: 'alex@example.com', skill: 0.75 };
 export const DANA = { name: 'Dana', email: 'dana@example.com', skill: 0.6 };
-export const MARCUS = { name: 'Marcus', email: 'marcus@example.com', skill: 0.7 };
+export const MARCO = { name: 'Marco', email: 'marco@example.com', skill: 0.7 };
 export const PRIYA = { name: 'Priya', email: 'priya@example.com', skill: 0.5 };
 
-export const ACCOUNT_HOLDERS: readonly SampleAccountHolder[] = [ALEX, DANA, MARCUS, PRIYA];
+export const ACCOUNT_HOLDERS: readonly SampleAccountHolder[] = [ALEX, DANA, MARCO, PRIYA];
 
 /** Has an e-mail and no account, so signing up brings the past sessions. */
 export const LATE_JOINER = { name: 'Sam', email: 'sam@example.com', skill: 0.45 };

@@ -7,7 +7,7 @@ import {
   DANA,
   GUESTS,
   LATE_JOINER,
-  MARCUS,
+  MARCO,
   PRIYA,
   type SamplePlayer,
 } from './players';
@@ -38,7 +38,7 @@ const DOUBLES_ROUND_ROBIN: WeeklyGame = {
   probability: 0.85,
   playerCount: 4,
   regulars: [ALEX, DANA],
-  substitutes: [MARCUS, PRIYA, LATE_JOINER],
+  substitutes: [MARCO, PRIYA, LATE_JOINER],
 };
 
 const SINGLES_ROUND_ROBIN: WeeklyGame = {
@@ -46,7 +46,7 @@ const SINGLES_ROUND_ROBIN: WeeklyGame = {
   hour: 17,
   probability: 0.3,
   playerCount: 3,
-  regulars: [ALEX, MARCUS],
+  regulars: [ALEX, MARCO],
   substitutes: [DANA, PRIYA],
 };
 
@@ -56,7 +56,7 @@ const CASUAL_DOUBLES: WeeklyGame = {
   probability: 0.7,
   playerCount: 4,
   regulars: [ALEX],
-  substitutes: [DANA, MARCUS, PRIYA, ...GUESTS],
+  substitutes: [DANA, MARCO, PRIYA, ...GUESTS],
 };
 
 const CASUAL_SINGLES: WeeklyGame = {

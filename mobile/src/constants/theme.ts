@@ -78,15 +78,14 @@ export type Tone = keyof typeof tones;
 export const heroGradient = ['#0D47A1', '#1565C0', '#0F766E'] as const;
 
 export const avatarColors = [
-  '#BE185D',
-  '#7C3AED',
-  '#047857',
-  '#C2410C',
-  '#0E7490',
   '#A16207',
+  '#0E7490',
   '#4338CA',
-  '#B91C1C',
-  '#4D7C0F',
+  '#047857',
+  '#BE185D',
+  '#A21CAF',
+  '#7C3AED',
+  '#C2410C',
 ];
 
 export const spacing = { tiny: 4, small: 8, medium: 12, gutter: 16, large: 24 };

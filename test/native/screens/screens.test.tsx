@@ -20,7 +20,7 @@ function rejectStorageWrites(device) {
 async function openFirstScoreSheet() {
   await pressControl('Start round robin');
   await pressControl(/^Start with the last group/);
-  await pressControl('You & Dana won match 1');
+  await pressControl('Winner of match 1: You & Dana');
 }
 
 describe('signing in', () => {
@@ -96,7 +96,7 @@ describe('Log session', () => {
     await pressControl('Log session');
     await pressControl('Dana', 'checkbox');
     await pressControl('Save');
-    expect(await findButton(/^Session · .*with Dana · Not synced/)).toBeOnTheScreen();
+    expect(await findButton(/^Session: .*with Dana Not synced/)).toBeOnTheScreen();
   });
 
   test('keeps its input when storage rejects the write', async () => {
@@ -114,7 +114,7 @@ test('History opens a round robin’s result', async () => {
   await renderApp();
   await pressControl('History', 'tab');
   await findText('March 2025');
-  await pressControl(/^Round robin · /);
+  await pressControl(/^Round robin: /);
   expect(await findText('You win')).toBeOnTheScreen();
 });
 

@@ -8,26 +8,27 @@ import { AppText } from '../ui/AppText';
 import { AvatarStack } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import { LabelledGraphic } from '../ui/LabelledGraphic';
 import { layout } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
-import { formatWinLabel, type MatchProps } from './MatchRow';
+import { formatWinnerPrompt, type MatchProps } from './MatchRow';
 import type { MatchSide } from './matchSides';
 import { SideLabel } from './SideLabel';
 
-function SideBox({ side, ...matchProps }: MatchProps & { side: MatchSide }) {
+function SideBox({ match, people, side, onSelect }: MatchProps & { side: MatchSide }) {
   const styles = useStyles();
-  const { match, people, onSelect } = matchProps;
   const sidePeople = selectPeople(match[side], people);
   const content = (
     <>
-      <AvatarStack people={sidePeople} size={42} surfaceColor="fill" />
+      <LabelledGraphic label={onSelect ? formatWinnerPrompt(match) : 'On court:'}>
+        <AvatarStack people={sidePeople} size={42} surfaceColor="fill" />
+      </LabelledGraphic>
       <SideLabel people={sidePeople} />
     </>
   );
   if (!onSelect) return <View style={styles.sideBox}>{content}</View>;
   return (
     <Touchable
-      aria-label={formatWinLabel(matchProps, side)}
       onPress={() => onSelect({ matchId: match.id, winningSide: side })}
       style={styles.sideBox}
     >

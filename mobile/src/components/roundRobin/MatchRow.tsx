@@ -27,13 +27,12 @@ function getWinningSide(match: ScoredMatch): MatchSide {
   return match.scoreA > match.scoreB ? 'sideA' : 'sideB';
 }
 
-export function formatWinLabel({ match, people }: MatchProps, side: MatchSide): string {
-  return `${formatSide(match[side], people)} won match ${match.order}`;
+export function formatWinnerPrompt(match: Match): string {
+  return `Winner of match ${match.order}:`;
 }
 
-function SideNames({ side, ...matchProps }: MatchProps & { side: MatchSide }) {
+function SideNames({ match, people, side, onSelect }: MatchProps & { side: MatchSide }) {
   const styles = useStyles();
-  const { match, people, onSelect } = matchProps;
   const hasLost = isScored(match) && getWinningSide(match) !== side;
   const names = selectPeople(match[side], people).map((person, index) => (
     <AppText
@@ -50,7 +49,7 @@ function SideNames({ side, ...matchProps }: MatchProps & { side: MatchSide }) {
   if (isScored(match) || !onSelect) return <View style={styles.side}>{names}</View>;
   return (
     <Touchable
-      aria-label={formatWinLabel(matchProps, side)}
+      aria-label={`${formatWinnerPrompt(match)} ${formatSide(match[side], people)}`}
       onPress={() => onSelect({ matchId: match.id, winningSide: side })}
       style={[styles.side, styles.selectableSide]}
     >

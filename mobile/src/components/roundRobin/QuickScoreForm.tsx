@@ -64,7 +64,7 @@ export function QuickScoreForm({
           <Touchable
             key={side}
             role="radio"
-            aria-label={formatSide(match[side], people)}
+
             aria-checked={side === winningSide}
             onPress={() => setWinningSide(side)}
             style={[boxStyles.box, side === winningSide && boxStyles.winningBox]}

@@ -24,7 +24,7 @@ export function ScoreKeypad({ gameTarget, onSelect }: ScoreKeypadProps) {
         return (
           <Touchable
             key={losingScore}
-            aria-label={String(losingScore)}
+
             accessibilityHint={`Saves ${winningScore} to ${losingScore}`}
             onPress={() => onSelect(winningScore, losingScore)}
             style={styles.keyTarget}
@@ -32,7 +32,7 @@ export function ScoreKeypad({ gameTarget, onSelect }: ScoreKeypadProps) {
             <View style={styles.key}>
               <AppText variant="figure">{losingScore}</AppText>
               {winningScore > gameTarget && (
-                <AppText variant="caption" color="muted" isDense>
+                <AppText aria-hidden variant="caption" color="muted" isDense>
                   {winningScore}–{losingScore}
                 </AppText>
               )}

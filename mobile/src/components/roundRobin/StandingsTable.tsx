@@ -59,34 +59,45 @@ function StandingRow({ standing, person, rowIndex, hasScores }: StandingRowProps
     { value: difference, color: getDifferenceColor(pointDifference) },
     { value: pointsFor, color: 'muted' },
   ];
+  const totalsLabel = `won ${won}, lost ${lost}, difference ${difference}, ${pointsFor} points`;
+  const identity = (
+    <>
+      <RankBadge rank={hasScores ? rank : null} />
+      {showsAvatars && <Avatar person={person} size={28} />}
+      <AppText variant="row" numberOfLines={1} isDense style={layout.fill}>
+        {name}
+      </AppText>
+    </>
+  );
   return (
-    <Animated.View style={[styles.rowFrame, positionStyle]}>
-      <Touchable
-        role={openPerson ? 'button' : 'group'}
-        aria-label={`Rank ${rank}: ${name}, won ${won}, lost ${lost}, difference ${difference}, ${pointsFor} points`}
-        onPress={() => openPerson?.()}
-        style={[styles.row, hasScores && rank === 1 && styles.leaderRow]}
-      >
-        <RankBadge rank={hasScores ? rank : null} />
-        {showsAvatars && <Avatar person={person} size={28} />}
-        <AppText variant="row" numberOfLines={1} isDense style={layout.fill}>
-          {name}
-        </AppText>
-        <View style={styles.cells}>
-          {COLUMNS.map(({ heading, width }, index) => (
-            <AppText
-              key={heading}
-              variant="cell"
-              color={cells[index]?.color}
-              align="center"
-              isDense
-              style={{ minWidth: width * scale }}
-            >
-              {cells[index]?.value}
-            </AppText>
-          ))}
+    <Animated.View
+      role="group"
+      aria-label={`Rank ${rank}: ${name}, ${totalsLabel}`}
+      style={[styles.row, hasScores && rank === 1 && styles.leaderRow, positionStyle]}
+    >
+      {openPerson ? (
+        <Touchable onPress={openPerson} style={styles.identity}>
+          {identity}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.identity}>
+          {identity}
         </View>
-      </Touchable>
+      )}
+      <View accessible role="group" aria-label={totalsLabel} style={styles.cells}>
+        {COLUMNS.map(({ heading, width }, index) => (
+          <AppText
+            key={heading}
+            variant="cell"
+            color={cells[index]?.color}
+            align="center"
+            isDense
+            style={{ minWidth: width * scale }}
+          >
+            {cells[index]?.value}
+          </AppText>
+        ))}
+      </View>
     </Animated.View>
   );
 }
@@ -146,8 +157,13 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.medium,
     paddingVertical: spacing.small,
   },
-  rowFrame: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.card },
+  identity: { ...layout.fill, ...layout.row, alignSelf: 'stretch', gap: spacing.small },
   row: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.card,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.small,

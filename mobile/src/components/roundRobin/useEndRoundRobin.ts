@@ -38,9 +38,9 @@ export function useEndRoundRobin(session: RoundRobinSession) {
     if (endedSession.roundRobin.state === 'abandoned') {
       const unscoredMatchCount = endedSession.roundRobin.matches.length - scoredMatchCount;
       const isConfirmed = await confirmAction({
-        title: 'Mark as abandoned?',
+        title: 'End it early?',
         message: `${formatCount(unscoredMatchCount, 'match has', 'matches have')} no score. The ${scoredMatches} will still count for everyone.`,
-        confirmLabel: 'Abandon and keep scores',
+        confirmLabel: 'Mark as abandoned',
         cancelLabel: 'Keep playing',
       });
       if (!isConfirmed) return false;

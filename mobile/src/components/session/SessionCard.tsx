@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useAdapters } from '../../context/appContexts';
 import { formatSessionKind, formatSessionTime, formatSessionTitle } from '../../format/sessions';
-import { formatList, formatRecord, joinDetails } from '../../format/text';
+import { formatList, formatRecord } from '../../format/text';
 import { useAccountSelector } from '../../hooks/useAccountSelector';
 import { useAppNavigation } from '../../navigation/routes';
 import { useSyncBadge } from '../sync/SyncBadge';
@@ -14,6 +14,7 @@ import { AvatarStack } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
+import { LabelledGraphic } from '../ui/LabelledGraphic';
 import { layout } from '../ui/layout';
 import { getEntryBadges } from './entryBadges';
 
@@ -30,39 +31,40 @@ export const SessionCard = memo(function SessionCard({ entry, now }: SessionCard
   const syncBadge = useSyncBadge(session.id);
   const badges = [...getEntryBadges(entry, viewerId), ...(syncBadge ? [syncBadge] : [])];
   const timeDetails = formatSessionTime(entry, now, region.uses24HourClock);
-  const accessibleName = joinDetails(
-    formatSessionKind(session),
-    session.courtName,
-    timeDetails,
-    people.length > 0 && `with ${formatList(people.map((person) => person.name))}`,
-    sets && `won ${sets.won}, lost ${sets.lost}`,
-    ...badges.map((badge) => badge.label),
-  );
 
   return (
     <Card
-      aria-label={accessibleName}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
       style={styles.card}
     >
-      {session.roundRobin ? (
-        <IconTile name="trophy" tone="notice" />
-      ) : (
-        <IconTile name="people" tone="primary" />
-      )}
+      <LabelledGraphic label={`${formatSessionKind(session)}:`}>
+        {session.roundRobin ? (
+          <IconTile name="trophy" tone="notice" />
+        ) : (
+          <IconTile name="people" tone="primary" />
+        )}
+      </LabelledGraphic>
       <View style={layout.fill}>
         <View style={layout.row}>
           <AppText variant="row" numberOfLines={1} style={layout.fill}>
             {formatSessionTitle(session)}
           </AppText>
-          {sets && <AppText variant="result">{formatRecord(sets)}</AppText>}
+          {sets && (
+            <LabelledGraphic label={`won ${sets.won}, lost ${sets.lost}`}>
+              <AppText variant="result">{formatRecord(sets)}</AppText>
+            </LabelledGraphic>
+          )}
         </View>
         <AppText variant="help" color="muted">
           {timeDetails}
         </AppText>
         {people.length + badges.length > 0 && (
           <View style={styles.tags}>
-            {people.length > 0 && <AvatarStack people={people} />}
+            {people.length > 0 && (
+              <LabelledGraphic label={`with ${formatList(people.map((person) => person.name))}`}>
+                <AvatarStack people={people} />
+              </LabelledGraphic>
+            )}
             {badges.map((badge) => (
               <Badge key={badge.label} {...badge} />
             ))}

@@ -1,5 +1,6 @@
 import { RefreshControl } from 'react-native';
 
+import type { ColorName } from '../../constants/theme';
 import { useAccount } from '../../context/appContexts';
 import { useAction } from '../../hooks/useAction';
 import { useColors } from '../../hooks/useTheme';
@@ -14,14 +15,14 @@ export function useSyncNow() {
   });
 }
 
-export function useSyncRefreshControl() {
+export function useSyncRefreshControl(spinnerColor: ColorName = 'muted') {
   const colors = useColors();
   const syncNow = useSyncNow();
   return (
     <RefreshControl
       refreshing={syncNow.isPending}
       onRefresh={syncNow.run}
-      tintColor={colors.muted}
+      tintColor={colors[spinnerColor]}
       colors={[colors.primary]}
       progressBackgroundColor={colors.card}
     />

@@ -6,6 +6,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const MAX_STACKED_AVATARS = 4;
+const HASH_BASE = 37;
+const HASH_MODULUS = 65_521;
 
 export interface AvatarPerson {
   name: string;
@@ -17,7 +19,7 @@ function getAvatarColor(person: AvatarPerson, colors: ThemeColors) {
   if (person.isViewer) return colors.viewerAvatar;
   if (person.isFormer) return colors.formerAvatar;
   const nameHash = [...person.name].reduce(
-    (sum, character, index) => sum + character.charCodeAt(0) * (index + 1),
+    (hash, character) => (hash * HASH_BASE + character.charCodeAt(0)) % HASH_MODULUS,
     0,
   );
   return avatarColors[nameHash % avatarColors.length];

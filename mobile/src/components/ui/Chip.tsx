@@ -31,7 +31,6 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       {...touchableProps}
       style={[

@@ -16,6 +16,8 @@ import { Screen, ScrollBody } from './Screen';
 // A 44 by 20 foot court: its boundary, the net, both kitchen lines and both centre lines.
 const COURT_LINES_PATH = 'M0 0h44v20H0zM22 0v20M15 0v20M29 0v20M0 10h15M29 10h15';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 function CourtLines() {
   return (
     <View aria-hidden style={styles.courtLines}>
@@ -65,8 +67,10 @@ export function HeroScreen({
   return (
     <Screen header={headerBar} footer={footer}>
       {isFocused && <StatusBar style="light" />}
+      {/* Shows above the hero while iOS overscrolls, and keeps the white header legible. */}
+      <View style={[styles.overscrollBackground, { backgroundColor: colors.heroBar }]} />
       <ScrollBody
-        contentContainerStyle={styles.scrollContent}
+        contentContainerStyle={[styles.scrollContent, { backgroundColor: colors.page }]}
         refreshControl={refreshControl}
         scrollEventThrottle={32}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.small)}
@@ -97,7 +101,13 @@ export function HeroTitle({ emblem, title, subtitle }: HeroTitleProps) {
   return (
     <View style={styles.heroTitle}>
       {emblem}
-      <AppText role="heading" variant="title" color="onHero" align="center" style={layout.stretch}>
+      <AppText
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'figure' : 'title'}
+        color="onHero"
+        align="center"
+        style={layout.stretch}
+      >
         {title}
       </AppText>
       <AppText variant="help" color="onHero" align="center" style={layout.stretch}>
@@ -109,6 +119,7 @@ export function HeroTitle({ emblem, title, subtitle }: HeroTitleProps) {
 
 const styles = StyleSheet.create({
   headerBar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  overscrollBackground: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
   scrollContent: { flexGrow: 1, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
   hero: {
     gap: spacing.medium,
