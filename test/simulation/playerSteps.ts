@@ -124,8 +124,8 @@ export function createPlayerSteps(
       const choice = isNameClash ? random.pickItem(['rename', 'replace', 'discard']) : 'discard';
       if (choice === 'rename') return savePartner(id);
       if (choice === 'discard' || !existing) {
-        // The app deletes a partner that the server never had, to release the sessions that name it.
-        if (isNameClash && !model.hasPartner(id)) ledger.allowValue('partners', id, DELETED);
+        // The app deletes a partner that the server lacks, to release the sessions that name it.
+        if (isNameClash && !model.hasLivePartner(id)) ledger.allowValue('partners', id, DELETED);
         return getActions().discardRefusedWrite(write.id);
       }
       ledger.allowValue('partners', existing.id, name);

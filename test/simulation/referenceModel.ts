@@ -84,5 +84,6 @@ export function createReferenceModel(accounts: { id: string; email: string }[]) 
     };
   }
 
-  return { applyWrite, getExpectedView, hasPartner: (id: string) => partners.has(id) };
+  const hasLivePartner = (id: string) => partners.has(id) && !deletedIds.has(id);
+  return { applyWrite, getExpectedView, hasLivePartner };
 }
