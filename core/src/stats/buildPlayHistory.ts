@@ -2,7 +2,7 @@ import { isScored } from '../roundRobin/scores';
 import type { Session, User } from '../wire/records';
 import { createPeopleDirectory } from './directory';
 import { createEntries } from './entries';
-import { diffLists, mergeSortedLists } from './lists';
+import { diffLists, updateSortedList } from './lists';
 import { groupIntoMonths } from './months';
 import { compareEntriesNewestFirst, compareOutingsNewestFirst } from './ordering';
 import { createOutings, listOutingEntries } from './outings';
@@ -53,13 +53,16 @@ function findStaleOutings(
   return outings.filter((outing) => outing.entries.some(isStale));
 }
 
+function findEntries(entries: readonly HistoryEntry[], sessions: ReadonlySet<Session>) {
+  return entries.filter((entry) => sessions.has(entry.session));
+}
+
 function replaceEntries(
   entries: readonly HistoryEntry[],
-  removedSessions: ReadonlySet<Session>,
-  addedEntries: readonly HistoryEntry[],
+  removed: readonly HistoryEntry[],
+  added: readonly HistoryEntry[],
 ): readonly HistoryEntry[] {
-  const keptEntries = entries.filter((entry) => !removedSessions.has(entry.session));
-  return mergeSortedLists(keptEntries, addedEntries, compareEntriesNewestFirst);
+  return updateSortedList(entries, { removed, added }, compareEntriesNewestFirst);
 }
 
 function updateVisibleEntries(
@@ -70,15 +73,14 @@ function updateVisibleEntries(
   const staleOutings = findStaleOutings(base.outings, addedEntries, removedSessions);
   const staleEntries = listOutingEntries(staleOutings);
   const newOutings = createOutings(
-    replaceEntries(staleEntries, removedSessions, addedEntries),
+    replaceEntries(staleEntries, findEntries(staleEntries, removedSessions), addedEntries),
     base.input.user.id,
   );
 
-  const staleSessions = new Set(staleEntries.map((entry) => entry.session));
-  const entries = replaceEntries(base.entries, staleSessions, listOutingEntries(newOutings));
-  const outings = mergeSortedLists(
-    base.outings.filter((outing) => !staleSessions.has(outing.firstEntry.session)),
-    newOutings,
+  const entries = replaceEntries(base.entries, staleEntries, listOutingEntries(newOutings));
+  const outings = updateSortedList(
+    base.outings,
+    { removed: staleOutings, added: newOutings },
     compareOutingsNewestFirst,
   );
   return { entries, outings, months: groupIntoMonths(entries, outings) };
@@ -103,7 +105,11 @@ export function buildPlayHistory(input: PlayHistoryInput, previous?: PlayHistory
   return {
     input,
     directory: base.directory,
-    hiddenEntries: replaceEntries(base.hiddenEntries, removed, addedHiddenEntries),
+    hiddenEntries: replaceEntries(
+      base.hiddenEntries,
+      findEntries(base.hiddenEntries, removed),
+      addedHiddenEntries,
+    ),
     ...updateVisibleEntries(base, removed, addedVisibleEntries),
   };
 }

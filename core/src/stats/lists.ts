@@ -23,23 +23,25 @@ export function diffLists<Item>(previousItems: readonly Item[], items: readonly 
   return { added, removed };
 }
 
-/** Merges two lists that are each sorted by `compare`. */
-export function mergeSortedLists<Item extends object>(
-  leftItems: readonly Item[],
-  rightItems: readonly Item[],
+/** Returns `items` without `removed` and with `added`. `compare` must order `items` and `added`. */
+export function updateSortedList<Item extends object>(
+  items: readonly Item[],
+  { removed, added }: { removed: readonly Item[]; added: readonly Item[] },
   compare: (left: Item, right: Item) => number,
 ): readonly Item[] {
-  if (leftItems.length === 0) return rightItems;
+  if (items.length === 0) return added;
+  const removedItems = new Set(removed);
+  const keptItems = items.filter((item) => !removedItems.has(item));
   const mergedItems: Item[] = [];
-  let leftIndex = 0;
-  for (const rightItem of rightItems) {
-    let leftItem = leftItems[leftIndex];
-    while (leftItem && compare(leftItem, rightItem) <= 0) {
-      mergedItems.push(leftItem);
-      leftIndex += 1;
-      leftItem = leftItems[leftIndex];
+  let keptIndex = 0;
+  for (const addedItem of added) {
+    let keptItem = keptItems[keptIndex];
+    while (keptItem && compare(keptItem, addedItem) <= 0) {
+      mergedItems.push(keptItem);
+      keptIndex += 1;
+      keptItem = keptItems[keptIndex];
     }
-    mergedItems.push(rightItem);
+    mergedItems.push(addedItem);
   }
-  return mergedItems.concat(leftItems.slice(leftIndex));
+  return mergedItems.concat(keptItems.slice(keptIndex));
 }

@@ -10,7 +10,7 @@ const getEndMs = (session) => getStartMs(session) + session.durationMin * MINUTE
 const listScoredMatches = (session) =>
   session.roundRobin.matches.filter((match) => match.scoreA !== null);
 
-export function formatDate(epochMs: number, utcOffsetMin: number): string {
+function formatDate(epochMs: number, utcOffsetMin: number): string {
   return new Date(epochMs + utcOffsetMin * MINUTE_MS).toISOString().slice(0, 10);
 }
 
