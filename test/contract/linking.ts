@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { createApiClient, createEmail, signUp } from '../support/apiClient';
-import { createPhone } from '../support/apiClientPayloads';
+import { createApiClient, createEmail, createPut, signUp } from '../support/apiClient';
+import { buildPartner, createPhone } from '../support/apiClientPayloads';
 import {
   addPartner,
   createSharedSession,
@@ -139,6 +139,17 @@ export function defineLinkingTests(backend) {
     await signUp(backend, { email: partner.email });
     await saveRecord(alex, 'partners', { ...partner, name: 'Dana K', phone: createPhone() });
     expect(await getLinkedUserId(alex, partner)).toBe(dana.id);
+  });
+
+  it('accepts playedWithUserId for an account that the previous write of the call linked', async () => {
+    const [alex, dana] = [await signUp(backend), await signUp(backend)];
+    const partner = await addPartner(alex);
+    await logSession(alex, [partner]);
+    const results = await alex.push([
+      createPut('partners', { ...partner, email: dana.email }),
+      createPut('partners', buildPartner({ playedWithUserId: dana.id })),
+    ]);
+    expect(results).toMatchObject([{ ok: true }, { ok: true }]);
   });
 
   it('links someone met in a shared session, with no contact', async () => {

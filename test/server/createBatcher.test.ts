@@ -33,8 +33,8 @@ describe('createBatcher', () => {
     expect(await output).toBe('B');
   });
 
-  it('puts at most 50 inputs in a batch', async () => {
-    await Promise.all(Array(60).fill('a').map(submit));
-    expect(batches.map((inputs) => inputs.length)).toEqual([1, 50, 9]);
+  it('puts at most 16 inputs in a batch', async () => {
+    await Promise.all(Array(20).fill('a').map(submit));
+    expect(batches.map((inputs) => inputs.length)).toEqual([1, 16, 3]);
   });
 });

@@ -4,7 +4,6 @@ import {
   MAX_DURATION_MIN,
   MAX_EMAIL_LENGTH,
   MAX_NAME_LENGTH,
-  MAX_SCORE,
   MAX_SET_COUNT,
   MIN_DURATION_MIN,
   SIGN_IN_CODE_LENGTH,
@@ -50,10 +49,4 @@ export const setCountSchema = createIntegerSchema(
   0,
   MAX_SET_COUNT,
   `Sets are whole numbers from 0 to ${MAX_SET_COUNT}.`,
-);
-
-export const scoreSchema = createIntegerSchema(
-  0,
-  MAX_SCORE,
-  `Scores are whole numbers from 0 to ${MAX_SCORE}.`,
 );

@@ -5,7 +5,6 @@ import {
   durationSchema,
   emailSchema,
   nameSchema,
-  scoreSchema,
   setCountSchema,
 } from './fields';
 import {
@@ -18,6 +17,7 @@ import {
   timestampSchema,
   uuidSchema,
 } from './primitives';
+import { matchSchema, playerSchema } from './sessionParts';
 
 const MAX_MATCHES = MAX_ROUNDS * MATCHES_PER_ROUND;
 const MAX_UTC_OFFSET_MIN = 14 * 60;
@@ -69,21 +69,6 @@ export const viewerSessionPayloadSchema = createObjectSchema({
   healthWorkoutInterval: createTextSchema(MAX_HEALTH_FIELD_LENGTH).nullable(),
 });
 
-const sideSchema = createArraySchema(idSchema, 2, '${path} must hold 1 or 2 player ids').required();
-
-const matchSchema = createObjectSchema({
-  id: idSchema,
-  order: createIntegerSchema(
-    1,
-    MAX_MATCHES,
-    `order must be an integer from 1 to ${MAX_MATCHES}`,
-  ).required(),
-  sideA: sideSchema,
-  sideB: sideSchema,
-  scoreA: scoreSchema.nullable().default(null),
-  scoreB: scoreSchema.nullable().default(null),
-});
-
 const roundRobinSchema = createObjectSchema({
   id: idSchema,
   state: createEnumSchema(['in_progress', 'finished', 'abandoned']).required(),
@@ -93,13 +78,6 @@ const roundRobinSchema = createObjectSchema({
     MAX_MATCHES,
     `A round robin has up to ${MAX_ROUNDS} rounds.`,
   ).required(),
-});
-
-const playerSchema = createObjectSchema({
-  id: idSchema,
-  userId: nullableIdSchema,
-  partnerId: nullableIdSchema,
-  opponent: booleanSchema.default(false),
 });
 
 export const sessionPayloadSchema = createObjectSchema({

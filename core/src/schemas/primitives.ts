@@ -1,11 +1,12 @@
 import {
   array,
-  ArraySchema,
   boolean,
+  BooleanSchema,
   number,
+  NumberSchema,
   object,
-  ObjectSchema,
   string,
+  StringSchema,
   type ISchema,
   type ObjectShape,
 } from 'yup';
@@ -65,13 +66,16 @@ export function createIntegerSchema(min: number, max: number, message: string) {
     });
 }
 
-function isObject(value: unknown): value is Record<string, unknown> {
+export function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
 
 /** yup converts any input of a scalar field to a string, which throws for `{ "toString": 1 }`. */
 function sanitizeField(schema: unknown, input: unknown): unknown {
-  const isScalar = !(schema instanceof ObjectSchema || schema instanceof ArraySchema);
+  const isScalar =
+    schema instanceof StringSchema ||
+    schema instanceof NumberSchema ||
+    schema instanceof BooleanSchema;
   return isScalar && isObject(input) ? {} : input;
 }
 
@@ -100,6 +104,10 @@ export function createArraySchema<Item>(item: ISchema<Item>, maxLength: number, 
         : input,
     )
     .max(maxLength, message);
+}
+
+export function isUuid(value: unknown): boolean {
+  return typeof value === 'string' && UUID_PATTERN.test(value);
 }
 
 function isTimestamp(text: string): boolean {

@@ -4,7 +4,7 @@ interface Job<Input, Output> {
   reject: (error: unknown) => void;
 }
 
-const MAX_BATCH_SIZE = 50;
+const MAX_BATCH_SIZE = 16;
 const MAX_WAIT_MS = 50;
 
 /**

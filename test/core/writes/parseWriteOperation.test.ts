@@ -35,6 +35,13 @@ describe('parseWriteOperation', () => {
     },
   );
 
+  it('lower-cases nested ids', () => {
+    const json = JSON.stringify(roundRobinSession).replace(/[\da-f-]{36}/g, (id) =>
+      id.toUpperCase(),
+    );
+    expect(parsePut('sessions', JSON.parse(json))).toEqual(roundRobinSession);
+  });
+
   it('drops unknown keys', () => {
     expect(parsePut('users', { healthSync: true, id: 'x', constructor: 1 })).toEqual({
       healthSync: true,
@@ -117,6 +124,9 @@ describe('parseWriteOperation', () => {
 
   it.each([
     ['equal scores', { scoreA: 11, scoreB: 11 }],
+    ['a score of 100', { scoreA: 100, scoreB: 3 }],
+    ['a fractional score', { scoreA: 7.5, scoreB: 11 }],
+    ['a score as text', { scoreA: '7', scoreB: 11 }],
     ['one score', { scoreA: 11 }],
     ['a side from outside the session', { sideA: createIds(2) }],
     ['a repeated order', { order: 2 }],
