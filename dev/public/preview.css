@@ -22,6 +22,13 @@ body {
   overflow: hidden;
 }
 
+/* A phone keeps a covered screen's layout. Without one, FlashList measures every row as 0 high
+   and renders them all. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .date-time-input {
   box-sizing: border-box;
   width: 100%;

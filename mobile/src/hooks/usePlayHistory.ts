@@ -1,5 +1,6 @@
 import { buildPlayHistory, type PlayHistory } from '@dinkbook/core';
-import { useSyncExternalStore } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 
 import { useAccount } from '../context/appContexts';
 import type { AccountStore } from '../services/types';
@@ -16,4 +17,18 @@ function getPlayHistory(store: AccountStore): PlayHistory {
 export function usePlayHistory(): PlayHistory {
   const { store } = useAccount();
   return useSyncExternalStore(store.subscribe, () => getPlayHistory(store));
+}
+
+/** Like `usePlayHistory`, but a screen that is out of view skips changes until it is focused. */
+export function useFocusedPlayHistory(): PlayHistory {
+  const { store } = useAccount();
+  const [history, setHistory] = useState(() => getPlayHistory(store));
+  useFocusEffect(
+    useCallback(() => {
+      const updateHistory = () => setHistory(getPlayHistory(store));
+      updateHistory();
+      return store.subscribe(updateHistory);
+    }, [store]),
+  );
+  return history;
 }

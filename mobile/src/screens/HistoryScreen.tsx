@@ -8,10 +8,10 @@ import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { TabHeader } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
-import { usePlayHistory } from '../hooks/usePlayHistory';
+import { useFocusedPlayHistory } from '../hooks/usePlayHistory';
 
 export function HistoryScreen() {
-  const history = usePlayHistory();
+  const history = useFocusedPlayHistory();
   const [filters, setFilters] = useState<HistoryFilterChoices>({});
   // A person's key changes when they are linked or joined to another.
   const personKey =

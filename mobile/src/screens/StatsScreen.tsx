@@ -10,10 +10,10 @@ import { TabHeader } from '../components/ui/Header';
 import { Screen, ScrollBody } from '../components/ui/Screen';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { spacing } from '../constants/theme';
-import { usePlayHistory } from '../hooks/usePlayHistory';
+import { useFocusedPlayHistory } from '../hooks/usePlayHistory';
 
 export function StatsScreen() {
-  const hasSessions = usePlayHistory().entries.length > 0;
+  const hasSessions = useFocusedPlayHistory().entries.length > 0;
   const refreshControl = useSyncRefreshControl();
   const [range, setRange] = useState<StatsRange>('1year');
   return (

@@ -2,7 +2,7 @@ import { listPlayedCourts, type PlayedCourt } from '@dinkbook/core';
 import { useMemo, type ReactNode } from 'react';
 
 import { formatCount } from '../../format/text';
-import { usePlayHistory } from '../../hooks/usePlayHistory';
+import { useFocusedPlayHistory } from '../../hooks/usePlayHistory';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/Icon';
@@ -20,7 +20,7 @@ interface RecentCourtsProps {
 /** The courts of the viewer's own history, which need no connection. */
 export function RecentCourts({ onSearch, emptyState }: RecentCourtsProps) {
   const navigation = useAppNavigation();
-  const history = usePlayHistory();
+  const history = useFocusedPlayHistory();
   const courts = useMemo(() => listPlayedCourts(history).slice(0, MAX_RECENT_COURTS), [history]);
 
   function logSession({ courtId, name }: PlayedCourt) {

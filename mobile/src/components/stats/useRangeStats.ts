@@ -2,10 +2,10 @@ import { computeRangeStats, listNamesakes, type StatsRange } from '@dinkbook/cor
 import { useMemo } from 'react';
 
 import { useNow } from '../../hooks/useNow';
-import { usePlayHistory } from '../../hooks/usePlayHistory';
+import { useFocusedPlayHistory } from '../../hooks/usePlayHistory';
 
 export function useRangeStats(range: StatsRange) {
-  const history = usePlayHistory();
+  const history = useFocusedPlayHistory();
   const now = useNow();
   return useMemo(() => {
     const stats = computeRangeStats(history, range, now);
