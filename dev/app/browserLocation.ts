@@ -3,7 +3,7 @@ import type { LocationProvider } from '@dinkbook/mobile/src/platform/location';
 import { DEVICE_COORDINATES, readDeviceState } from './deviceState';
 
 export const browserLocation: LocationProvider = {
-  isPermissionDenied: () => Promise.resolve(readDeviceState().isLocationDenied),
+  getPermission: () => Promise.resolve(readDeviceState().isLocationDenied ? 'denied' : 'granted'),
   requestPosition: () =>
     Promise.resolve(
       readDeviceState().isLocationDenied

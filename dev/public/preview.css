@@ -29,6 +29,11 @@ body {
   visibility: hidden;
 }
 
+/* The app draws its own focus border. */
+#root input:not(.date-time-input) {
+  outline: none;
+}
+
 .date-time-input {
   box-sizing: border-box;
   width: 100%;

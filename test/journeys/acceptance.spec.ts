@@ -1,6 +1,7 @@
 import { DANA_EMAIL, PARTNER_NAMES, signUpAlex, signUpDana } from './accounts';
 import {
   addPartnerInPlace,
+  answerDialog,
   expectStats,
   getButton,
   getField,
@@ -89,6 +90,7 @@ test('acceptance 4: a score of 11–11 is blocked with an error', async ({ serve
   await tapButton(page, 'Save score');
   await expect(page.getByRole('alert')).toHaveText('Scores can’t be equal. One side has to win.');
   await tapButton(page, 'Close');
+  await answerDialog(page, 'Discard');
   await expect(getHeading(page, 'Matches · 0 of 3')).toBeVisible();
 });
 

@@ -21,7 +21,7 @@ const DISPLAYS = [
 ];
 
 /** Runs in the page. Lists the controls that are under 44 points or run off the side. */
-function listMisfitControls(controls: HTMLElement[]) {
+function listUndersizedOrClippedControls(controls: HTMLElement[]) {
   return controls
     .filter((control) => {
       const { width, height, left, right } = control.getBoundingClientRect();
@@ -36,7 +36,7 @@ const createInspector = (page) => (screenName: string) =>
     const controls = page
       .locator('[role=button], [role=radio], [role=checkbox], [role=tab]')
       .filter({ visible: true });
-    await expect.poll(() => controls.evaluateAll(listMisfitControls)).toEqual([]);
+    await expect.poll(() => controls.evaluateAll(listUndersizedOrClippedControls)).toEqual([]);
   });
 
 for (const display of DISPLAYS) {

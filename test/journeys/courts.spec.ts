@@ -1,4 +1,5 @@
 import { signUp } from '../support/apiClient';
+import { getButton } from './flows';
 import { expectAccessible } from './support/accessibility';
 import { test as baseTest, expect } from './support/fixtures';
 
@@ -11,7 +12,6 @@ const test = baseTest.extend({
   },
 });
 
-const getButton = (page, name: string) => page.getByRole('button', { name, exact: true });
 const getCourtRow = (page, name: string) => page.getByRole('button', { name: `${name} ·` });
 const getNearMe = (page) => page.getByRole('checkbox', { name: 'Near me' });
 const getField = (page, name: string) => page.getByRole('textbox', { name });

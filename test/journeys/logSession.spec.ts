@@ -76,6 +76,15 @@ test.describe('the Log session form', () => {
     expect((await waitForOnlySession(alex)).startedAt).toBe('2026-05-03T11:00:00.000Z');
   });
 
+  test('never moves the start into the future just after midnight', async () => {
+    await page.clock.setFixedTime('2026-05-04T00:30:00Z');
+    await page.reload();
+    await tapButton(page, 'Log session');
+    await tapButton(page, 'Today');
+    await tapButton(page, 'Save');
+    expect((await waitForOnlySession(alex)).startedAt).toBe('2026-05-03T23:30:00.000Z');
+  });
+
   test('moves the start with the duration', async () => {
     await page.getByRole('radio', { name: '120 min' }).click();
     await tapButton(page, 'Save');

@@ -127,15 +127,15 @@ export function revertScore(
 }
 
 /**
- * Drops the rounds without a score, then marks the round robin finished, or abandoned when a
+ * Drops the added rounds without a score, then marks the round robin finished, or abandoned when a
  * remaining match is unscored. Returns null when no match is scored: the session is discarded.
  */
 export function endRoundRobin(session: RoundRobinPayload): RoundRobinPayload | null {
   const matches = splitIntoRounds(session.roundRobin.matches)
-    .filter((round) => round.some(isScored))
+    .filter((round, roundIndex) => roundIndex === 0 || round.some(isScored))
     .flat()
     .map((match, index) => ({ ...match, order: index + 1 }));
-  if (matches.length === 0) return null;
+  if (!matches.some(isScored)) return null;
   const state = matches.every(isScored) ? 'finished' : 'abandoned';
   return updateRoundRobin(session, { matches, state });
 }

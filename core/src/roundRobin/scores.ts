@@ -17,6 +17,10 @@ export function isScored(match: Match): match is ScoredMatch {
   return match.scoreA !== null && match.scoreB !== null;
 }
 
+export function getWinningSide(match: ScoredMatch): 'sideA' | 'sideB' {
+  return match.scoreA > match.scoreB ? 'sideA' : 'sideB';
+}
+
 export function getWinningScore(losingScore: number, gameTarget: GameTarget): number {
   return Math.max(gameTarget, losingScore + WINNING_MARGIN);
 }

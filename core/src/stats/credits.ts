@@ -1,5 +1,5 @@
 import { getCasualSets } from '../casualSets';
-import { isScored, type ScoredMatch } from '../roundRobin/scores';
+import { getWinningSide, isScored } from '../roundRobin/scores';
 import type { Match, RoundRobin, Session, SessionPlayer } from '../wire/records';
 import { createSetRecord } from './setRecords';
 import type { Participant, Person, SetRecord } from './types';
@@ -18,10 +18,6 @@ export function findSide({ sideA, sideB }: Match, playerId: string): readonly st
   return sideB.includes(playerId) ? sideB : null;
 }
 
-function getWinningSide(match: ScoredMatch): readonly string[] {
-  return match.scoreA > match.scoreB ? match.sideA : match.sideB;
-}
-
 function creditMatches(
   { matches }: RoundRobin,
   viewer: SessionPlayer,
@@ -31,7 +27,7 @@ function creditMatches(
   for (const match of matches) {
     const viewerSide = findSide(match, viewer.id);
     if (!viewerSide || !isScored(match)) continue;
-    const won = viewerSide === getWinningSide(match) ? 1 : 0;
+    const won = viewerSide === match[getWinningSide(match)] ? 1 : 0;
     const lost = 1 - won;
     sets ??= createSetRecord();
     sets.won += won;

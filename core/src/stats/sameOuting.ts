@@ -83,11 +83,16 @@ export function findSameOutingEntry(
   history: PlayHistory,
   draft: SessionDraft,
 ): HistoryEntry | undefined {
-  return history.entries.find(
-    (entry) =>
-      overlapsByHalf(entry, draft.startMs, draft.durationMin) &&
-      entry.session.id !== draft.sessionId &&
-      entry.session.creatorId !== history.input.user.id &&
-      draft.userIds.includes(entry.session.creatorId),
-  );
+  for (const entry of history.entries) {
+    if (draft.startMs - entry.start.epochMs >= MAX_DURATION_MS) break;
+    const { id, creatorId } = entry.session;
+    const isByPartner = creatorId !== history.input.user.id && draft.userIds.includes(creatorId);
+    if (
+      isByPartner &&
+      id !== draft.sessionId &&
+      overlapsByHalf(entry, draft.startMs, draft.durationMin)
+    )
+      return entry;
+  }
+  return undefined;
 }

@@ -79,7 +79,7 @@ const GAMES_BY_WEEKDAY: Partial<Record<number, WeeklyGame>> = {
 function planOuting(now: Date, daysAgo: number): SampleOuting | null {
   const key = `outing/${daysAgo}`;
   const start = new Date(now.getFullYear(), now.getMonth(), now.getDate() - daysAgo);
-  // So that Home opens full, yesterday has a round robin of Alex's and the last week skips no game.
+  // To populate Home, yesterday has a round robin of Alex's and the last week skips no game.
   const isYesterday = daysAgo === 1;
   const game = isYesterday ? DOUBLES_ROUND_ROBIN : GAMES_BY_WEEKDAY[start.getDay()];
   if (!game || (daysAgo > 7 && deriveFraction(key) > game.probability)) return null;

@@ -12,7 +12,7 @@ import { ACCOUNT_HOLDERS, ALEX, GUESTS, type SampleAccountHolder } from './playe
 import { planOutings } from './schedule';
 import { buildSampleSession, getPartnerId } from './sessions';
 
-// A marker, not a look for sample rows, so that a sample deleted in the app stays deleted.
+// A marker table, not a query for sample rows, so that a sample deleted in the app stays deleted.
 const SEEDED_MARKER_TABLE = 'dev_samples_seeded';
 
 function buildWrites(owner: SampleAccountHolder, userId: string, courts: readonly Court[]) {

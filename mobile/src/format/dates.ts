@@ -1,9 +1,10 @@
-import { getDayIndex, toWallClockMs, type ZonedTime } from '@dinkbook/core';
+import { getDayIndex, MONTHS_PER_YEAR, toWallClockMs, type ZonedTime } from '@dinkbook/core';
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
 dayjs.extend(utc);
 
+export const MINUTES_PER_HOUR = 60;
 const DAYS_PER_WEEK = 7;
 
 export function toWallClock(time: ZonedTime) {
@@ -40,13 +41,15 @@ export function formatClockTime(time: ZonedTime, uses24HourClock: boolean): stri
 
 /** Formats `year * 12 + month` with a Day.js format string. */
 export function formatMonth(monthIndex: number, format: string): string {
-  return dayjs.utc(Date.UTC(Math.floor(monthIndex / 12), monthIndex % 12)).format(format);
+  return dayjs
+    .utc(Date.UTC(Math.floor(monthIndex / MONTHS_PER_YEAR), monthIndex % MONTHS_PER_YEAR))
+    .format(format);
 }
 
 /** "55 min", "1 h" or "1 h 30 min". */
 export function formatDuration(durationMin: number): string {
-  const hours = Math.floor(durationMin / 60);
-  const minutes = durationMin % 60;
+  const hours = Math.floor(durationMin / MINUTES_PER_HOUR);
+  const minutes = durationMin % MINUTES_PER_HOUR;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }

@@ -87,6 +87,10 @@ export function formatMatchLabel(match: Match, people: PeopleByPlayerId): string
   return joinDetails(`Match ${match.order}: ${formatMatch(match, people)}`, bye);
 }
 
+export function formatWinnerPrompt(match: Match): string {
+  return `Winner of match ${match.order}:`;
+}
+
 export function formatLeaders(scoreboard: Scoreboard): string | null {
   return scoreboard.scoredMatchCount === 0 ? null : formatClause(selectLeaders(scoreboard), 'lead');
 }

@@ -12,7 +12,7 @@ import { formatDuration, formatFullDate } from './dates';
 import { createScoreboard, formatMatch, formatSide, formatWinners } from './roundRobin';
 import { formatList, formatRecord, formatSignedNumber, joinDetails } from './text';
 
-function formatPlaceAndTime(session: Session): string {
+function formatCourtAndTime(session: Session): string {
   return joinDetails(
     session.courtName,
     formatFullDate(getSessionStart(session)),
@@ -29,7 +29,7 @@ function formatRoundRobinLines(session: RoundRobinSession, directory: PeopleDire
   const isAbandoned = session.roundRobin.state === 'abandoned';
   return [
     isAbandoned ? 'Round robin, ended early' : `🏆 ${formatWinners({ ...scoreboard, people })}`,
-    formatPlaceAndTime(session),
+    formatCourtAndTime(session),
     '',
     ...scoreboard.standings.map(
       (standing) =>
@@ -44,7 +44,7 @@ function formatCasualLines({ session, people, sets }: HistoryEntry): string[] {
   const names = people.filter((person) => !person.isFormer).map((person) => person.name);
   return [
     names.length > 0 ? `Pickleball with ${formatList(names)}` : 'Pickleball',
-    formatPlaceAndTime(session),
+    formatCourtAndTime(session),
     ...(sets ? [`My sets: ${formatRecord(sets)}`] : []),
   ];
 }

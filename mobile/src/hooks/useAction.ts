@@ -3,7 +3,10 @@ import { useRef, useState } from 'react';
 import { showErrorToast } from '../components/ui/toast';
 import { useAdapters } from '../context/appContexts';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
+
+// A local save ends sooner, so it shows no spinner and causes no extra render.
+const PENDING_DELAY_MS = 100;
 
 interface Action<Arguments extends unknown[]> {
   run: (...args: Arguments) => void;
@@ -29,7 +32,7 @@ export function useAction<Arguments extends unknown[]>(
   async function runHandler(args: Arguments) {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
-    setIsPending(true);
+    const cancelPending = clock.scheduleTimeout(() => setIsPending(true), PENDING_DELAY_MS);
     try {
       const result = await handler(...args);
       if (result === false) releaseLock();
@@ -38,6 +41,7 @@ export function useAction<Arguments extends unknown[]>(
       releaseLock();
       onError(error);
     }
+    cancelPending();
     setIsPending(false);
   }
 

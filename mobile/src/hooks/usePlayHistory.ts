@@ -7,7 +7,7 @@ import type { AccountStore } from '../services/types';
 
 const historyByStore = new WeakMap<AccountStore, PlayHistory>();
 
-function getPlayHistory(store: AccountStore): PlayHistory {
+export function getPlayHistory(store: AccountStore): PlayHistory {
   const history = buildPlayHistory(store.getSnapshot(), historyByStore.get(store));
   historyByStore.set(store, history);
   return history;

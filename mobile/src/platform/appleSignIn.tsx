@@ -11,6 +11,8 @@ import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypt
 import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { radii, sizes } from '../constants/theme';
+
 export interface AppleButtonProps {
   isDark: boolean;
   onPress: () => void;
@@ -28,7 +30,7 @@ function AppleButton({ isDark, onPress }: AppleButtonProps) {
     <AppleAuthenticationButton
       buttonType={AppleAuthenticationButtonType.CONTINUE}
       buttonStyle={isDark ? WHITE : BLACK}
-      cornerRadius={14}
+      cornerRadius={radii.button}
       style={styles.button}
       onPress={onPress}
     />
@@ -59,5 +61,5 @@ async function requestCredential(): Promise<AppleCredential | null> {
 export const nativeAppleSignIn: AppleSignIn = { Button: AppleButton, requestCredential };
 
 const styles = StyleSheet.create({
-  button: { height: 52, width: '100%' },
+  button: { height: sizes.control, width: '100%' },
 });

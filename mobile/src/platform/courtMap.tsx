@@ -11,11 +11,11 @@ import {
 import { useEffect, useMemo, useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { lightColors } from '../constants/theme';
 import type { Coordinates } from './location';
 
 export interface CourtPin extends Coordinates {
   id: string;
-  name: string;
 }
 
 /** The map fills its parent and frames all of `pins`. */
@@ -72,6 +72,8 @@ function PinMap({ pins, isDark, pinColor, onPinPress, onLoad }: CourtMapProps) {
       rotateEnabled={false}
       // Android's SurfaceView ignores its parent's rounded corners and opacity.
       surfaceView={false}
+      // Otherwise Android gives a vertical drag to the enclosing ScrollView.
+      requestDisallowInterceptTouchEvent
       onDidFinishLoadingMap={onLoad}
     >
       <Camera {...camera} maxZoomLevel={MAX_ZOOM_LEVEL} animationMode="none" />
@@ -81,7 +83,7 @@ function PinMap({ pins, isDark, pinColor, onPinPress, onLoad }: CourtMapProps) {
           style={{
             circleColor: pinColor,
             circleRadius: 8,
-            circleStrokeColor: 'white',
+            circleStrokeColor: lightColors.card,
             circleStrokeWidth: 3,
           }}
         />

@@ -9,8 +9,8 @@ export type PositionResult =
   { status: 'found'; coordinates: Coordinates } | { status: 'denied' } | { status: 'unavailable' };
 
 export interface LocationProvider {
-  /** Never shows a prompt. */
-  isPermissionDenied: () => Promise<boolean>;
+  /** Never shows a prompt. `promptable` means not granted, and that the system would still ask. */
+  getPermission: () => Promise<'granted' | 'denied' | 'promptable'>;
   /** Shows the permission prompt if needed. It never rejects, and it times out by itself. */
   requestPosition: () => Promise<PositionResult>;
 }
@@ -31,9 +31,10 @@ function getPositionWithTimeout(): Promise<Location.LocationObject> {
 }
 
 export const deviceLocation: LocationProvider = {
-  async isPermissionDenied() {
+  async getPermission() {
     const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
-    return !granted && !canAskAgain;
+    if (granted) return 'granted';
+    return canAskAgain ? 'promptable' : 'denied';
   },
   async requestPosition() {
     try {

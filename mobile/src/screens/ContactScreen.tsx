@@ -42,7 +42,8 @@ export function ContactScreen({ navigation, route }: ScreenProps<'Contact'>) {
 
   function closeScreen(toastMessage: string) {
     disableDiscardGuard();
-    navigation.goBack();
+    // The user can leave while the server call is in flight.
+    if (navigation.isFocused()) navigation.goBack();
     showToast(toastMessage);
   }
 
@@ -72,7 +73,16 @@ export function ContactScreen({ navigation, route }: ScreenProps<'Contact'>) {
 
   if (unverifiedContact) {
     return (
-      <Screen header={<StackHeader title={title} />}>
+      <Screen
+        header={<StackHeader title={title} />}
+        footer={
+          <Button
+            label={isEmail ? 'Change e-mail' : 'Change number'}
+            variant="secondary"
+            onPress={() => setUnverifiedContact(null)}
+          />
+        }
+      >
         <ContactCodeEntry
           contact={unverifiedContact}
           onVerified={() => closeScreen(`${title} confirmed`)}

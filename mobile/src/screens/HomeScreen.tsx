@@ -18,7 +18,7 @@ const RECENT_ENTRY_COUNT = 3;
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const now = useNow();
-  const refreshControl = useSyncRefreshControl('onHero');
+  const refreshControl = useSyncRefreshControl({ isOnHero: true });
   const recentEntries = usePlayHistory().entries.slice(0, RECENT_ENTRY_COUNT);
   return (
     <HeroScreen

@@ -10,7 +10,7 @@ import { useSessionFormContext } from '../components/session/useSessionFormConte
 import { showToast } from '../components/ui/toast';
 import { useAccount } from '../context/appContexts';
 import { useUser } from '../hooks/useAccountSelector';
-import { usePlayHistory } from '../hooks/usePlayHistory';
+import { getPlayHistory } from '../hooks/usePlayHistory';
 import type { ScreenProps } from '../navigation/routes';
 
 const DEFAULT_VALUES: SessionFormValues = {
@@ -25,13 +25,14 @@ const DEFAULT_VALUES: SessionFormValues = {
 };
 
 export function LogSessionScreen({ navigation, route }: ScreenProps<'LogSession'>) {
-  const { actions } = useAccount();
+  const { actions, store } = useAccount();
   const creatorId = useUser().id;
-  const history = usePlayHistory();
   const context = useSessionFormContext();
   // One id for the life of the form, so a repeated Save updates the same session.
   const [sessionId] = useState(context.createId);
-  const [template] = useState(() => (route.params ? undefined : findLastSessionTemplate(history)));
+  const [template] = useState(() =>
+    route.params ? undefined : findLastSessionTemplate(getPlayHistory(store)),
+  );
 
   return (
     <SessionForm

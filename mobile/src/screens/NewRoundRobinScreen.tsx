@@ -32,7 +32,9 @@ export function NewRoundRobinScreen({ route }: ScreenProps<'NewRoundRobin'>) {
   const history = usePlayHistory();
   const user = useUser();
   const startRoundRobin = useStartRoundRobin();
-  const [partnerIds, setPartnerIds] = useState(route.params?.partnerIds ?? []);
+  const [pickedIds, setPickedIds] = useState(route.params?.partnerIds ?? []);
+  // A pull can delete a partner who is already picked.
+  const partnerIds = pickedIds.filter((id) => history.directory.findKnownPerson(id));
   const [court, setCourt] = useState(route.params?.court ?? NO_COURT);
   const lastGroup = useMemo(() => findLastRoundRobinTemplate(history), [history]);
   const players = [user.id, ...partnerIds].flatMap(
@@ -43,13 +45,14 @@ export function NewRoundRobinScreen({ route }: ScreenProps<'NewRoundRobin'>) {
   const footer = (
     <>
       {playerCountError !== null && (
-        <AppText aria-live="polite" variant="help" color="muted" align="center">
+        <AppText accessibilityLiveRegion="polite" variant="help" color="muted" align="center">
           {playerCountError}
         </AppText>
       )}
       <Button
         label="Start"
         disabled={playerCountError !== null}
+        accessibilityHint={playerCountError ?? undefined}
         onPress={() => startRoundRobin.run(partnerIds, court)}
       />
     </>
@@ -70,7 +73,7 @@ export function NewRoundRobinScreen({ route }: ScreenProps<'NewRoundRobin'>) {
           />
         )}
         <Section title="Players" detail={`${players.length} picked`}>
-          <PartnerPicker selectedIds={partnerIds} onChange={setPartnerIds} showsViewer />
+          <PartnerPicker selectedIds={partnerIds} onChange={setPickedIds} showsViewer />
         </Section>
         {playerCountError === null && <MatchPreview players={players} />}
         <Section title="Court (optional)">

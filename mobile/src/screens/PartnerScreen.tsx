@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { PartnerEditor } from '../components/partners/PartnerEditor';
@@ -5,12 +6,13 @@ import { usePartners } from '../hooks/useAccountSelector';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PartnerScreen({ navigation, route }: ScreenProps<'Partner'>) {
+  const isFocused = useIsFocused();
   const partner = usePartners().find(({ id }) => id === route.params.partnerId);
 
   // The partner was deleted on another device, or its refused write was discarded.
   useEffect(() => {
-    if (!partner) navigation.popTo('Partners');
-  }, [partner, navigation]);
+    if (!partner && isFocused) navigation.goBack();
+  }, [partner, isFocused, navigation]);
 
-  return partner ? <PartnerEditor partner={partner} /> : null;
+  return partner ? <PartnerEditor key={partner.id} partner={partner} /> : null;
 }

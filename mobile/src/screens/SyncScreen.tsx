@@ -1,5 +1,5 @@
 import { RefusedWriteNotice } from '../components/sync/RefusalNotice';
-import { useSyncNow } from '../components/sync/useSyncRefreshControl';
+import { useSyncNow } from '../components/sync/useSyncNow';
 import { useSyncSummary } from '../components/sync/useSyncSummary';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
@@ -26,11 +26,11 @@ export function SyncScreen() {
   const refusedWrites = useAccountSelector((snapshot) => snapshot.refusedWrites);
   const { icon, tone, text } = useSyncSummary();
   const lastSyncText = useLastSyncText();
-  const syncNow = useSyncNow();
+  const { syncNow, isSyncing } = useSyncNow();
   return (
     <Screen
       header={<StackHeader title="Sync" />}
-      footer={<Button label="Sync now" isLoading={syncNow.isPending} onPress={syncNow.run} />}
+      footer={<Button label="Sync now" isLoading={isSyncing} onPress={syncNow} />}
     >
       <ScrollBody>
         <CardList>

@@ -34,6 +34,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     <>
       {authState.status === 'signedOut' && authState.wasTokenRejected && (
         <Notice
+          isDense
           icon="key"
           title="Please sign in again"
           message="Everything you logged is still on this phone."

@@ -71,7 +71,12 @@ test('ending with no score discards the session', () => {
   expect(endRoundRobin(createScoredRoundRobin())).toBeNull();
 });
 
-test('ending drops every round without a score and renumbers the rest', () => {
+test('ending keeps an unscored first round, so the round robin is abandoned', () => {
+  const { roundRobin } = endRoundRobin(createScoredRoundRobin([...EMPTY_ROUND, ...FULL_ROUND]));
+  expect(roundRobin.state).toBe('abandoned');
+});
+
+test('ending drops every added round without a score and renumbers the rest', () => {
   const session = createScoredRoundRobin([
     ...FULL_ROUND,
     ...EMPTY_ROUND,

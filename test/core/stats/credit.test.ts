@@ -9,8 +9,8 @@ import {
   computeAllTimeStats,
   listNames,
   parseScores,
-  startAt,
-  startOn,
+  buildTimeOptions,
+  buildDateOptions,
 } from './fixtures';
 
 const [alex, blair, casey] = ['Alex', 'Blair', 'Casey'].map((name) => buildLinkedPlayer(name));
@@ -79,8 +79,8 @@ describe('one outing logged twice', () => {
     'an hour from 09:00 and two from $clockTime count $expectedCount',
     ({ clockTime, expectedCount }) => {
       const sessions = [
-        buildSession('Alex', [blair], startAt('09:00', 60)),
-        buildSession('Blair', [alex], startAt(clockTime, 120)),
+        buildSession('Alex', [blair], buildTimeOptions('09:00', 60)),
+        buildSession('Blair', [alex], buildTimeOptions(clockTime, 120)),
       ];
 
       expect(countSessions(sessions)).toBe(expectedCount);
@@ -131,14 +131,17 @@ describe('one outing logged twice', () => {
   test('a casual entry that spans two round robins keeps the sets of both', () => {
     const sessions = [
       buildSession('Alex', [blair, 'C'], {
-        ...startAt('09:00', 50),
+        ...buildTimeOptions('09:00', 50),
         scores: parseScores('11-1 11-2 11-3'),
       }),
       buildSession('Alex', [blair, 'C'], {
-        ...startAt('10:00', 50),
+        ...buildTimeOptions('10:00', 50),
         scores: parseScores('4-11 11-5 11-6'),
       }),
-      buildSession('Blair', [buildOpponent('Alex')], { ...startAt('09:00', 120), sets: [9, 9] }),
+      buildSession('Blair', [buildOpponent('Alex')], {
+        ...buildTimeOptions('09:00', 120),
+        sets: [9, 9],
+      }),
     ];
 
     expect(computeAllTimeStats('Alex', sessions)).toMatchObject({
@@ -160,7 +163,7 @@ describe('one outing logged twice', () => {
     const sessions = [
       buildSession('Alex', [blair, casey]),
       buildSession('Casey', [buildOpponent('Alex'), blair], {
-        ...startAt('09:10', 60),
+        ...buildTimeOptions('09:10', 60),
         sets: [1, 4],
       }),
       buildSession('Blair', [buildOpponent('Alex'), casey], { sets: [3, 0] }),
@@ -180,7 +183,7 @@ describe('one outing logged twice', () => {
 });
 
 describe('findSameOutingEntry', () => {
-  const sharedSession = buildSession('Blair', [alex], startAt('09:00', 60));
+  const sharedSession = buildSession('Blair', [alex], buildTimeOptions('09:00', 60));
 
   test.each([
     {
@@ -192,7 +195,7 @@ describe('findSameOutingEntry', () => {
     { name: 'ignores a partner who is not picked', clockTime: '09:15', userIds: ['Casey'] },
     { name: 'ignores an overlap of less than half', clockTime: '09:45', userIds: ['Blair'] },
   ])('$name', ({ clockTime, userIds, expected }) => {
-    const startMs = startAt(clockTime, 60).start.epochMs;
+    const startMs = buildTimeOptions(clockTime, 60).start.epochMs;
     const draft = { sessionId: null, startMs, durationMin: 60, userIds };
 
     expect(findSameOutingEntry(buildHistory('Alex', [sharedSession]), draft)?.session).toBe(
@@ -202,7 +205,9 @@ describe('findSameOutingEntry', () => {
 });
 
 describe('rebuilding', () => {
-  const history = buildHistory('Alex', [buildSession('Alex', [blair], startOn('2027-06-01'))]);
+  const history = buildHistory('Alex', [
+    buildSession('Alex', [blair], buildDateOptions('2027-06-01')),
+  ]);
 
   test('unchanged records return the previous history', () => {
     expect(buildPlayHistory({ ...history.input }, history)).toBe(history);

@@ -17,11 +17,14 @@ import {
   NOW,
   parseScores,
   parseZonedTime,
-  startOn,
+  buildDateOptions,
 } from './fixtures';
 
 function buildSingles(opponentName: string, sets: number[], date = '2027-06-10') {
-  return buildSession('Alex', [{ name: opponentName, opponent: true }], { ...startOn(date), sets });
+  return buildSession('Alex', [{ name: opponentName, opponent: true }], {
+    ...buildDateOptions(date),
+    sets,
+  });
 }
 
 const computeStats = (sessions, range, now = NOW) =>
@@ -63,7 +66,7 @@ describe('ranges', () => {
   test('the trend runs from the first session to now, with no percentage in a month without sets', () => {
     const sessions = [
       buildSingles('B', [3, 1], '2027-03-05'),
-      buildSession('Alex', [], startOn('2027-05-05')),
+      buildSession('Alex', [], buildDateOptions('2027-05-05')),
     ];
     const { trend } = computeStats(sessions, '1year');
 
@@ -136,11 +139,11 @@ describe('a person’s figures', () => {
   test('the last five sets come from round robins alone, newest first', () => {
     const history = buildHistory('Alex', [
       buildSession('Alex', ['B', 'C', 'D'], {
-        ...startOn('2027-06-01'),
+        ...buildDateOptions('2027-06-01'),
         scores: parseScores('11-0 11-1 2-11'),
       }),
       buildSession('Alex', ['B', 'C', 'D'], {
-        ...startOn('2027-06-02'),
+        ...buildDateOptions('2027-06-02'),
         scores: parseScores('11-3 11-4 5-11 11-6 7-11 11-8'),
       }),
       buildSingles('B', [3, 0]),
@@ -154,10 +157,10 @@ describe('a person’s figures', () => {
 
   test('the usual court is the one with the most sessions together, however it was typed', () => {
     const history = buildHistory('Alex', [
-      buildSession('Alex', ['B'], { ...startOn('2027-06-01'), court: 'riverside  park' }),
-      buildSession('Alex', ['B'], { ...startOn('2027-06-02'), court: 'Riverside Park' }),
-      buildSession('Alex', ['B'], { ...startOn('2027-06-03'), court: 'Eastside' }),
-      buildSession('Alex', ['C'], { ...startOn('2027-06-04'), court: 'Eastside' }),
+      buildSession('Alex', ['B'], { ...buildDateOptions('2027-06-01'), court: 'riverside  park' }),
+      buildSession('Alex', ['B'], { ...buildDateOptions('2027-06-02'), court: 'Riverside Park' }),
+      buildSession('Alex', ['B'], { ...buildDateOptions('2027-06-03'), court: 'Eastside' }),
+      buildSession('Alex', ['C'], { ...buildDateOptions('2027-06-04'), court: 'Eastside' }),
     ]);
 
     expect(computePersonStats(history, 'Alex/B').usualCourt).toMatchObject({
@@ -169,9 +172,13 @@ describe('a person’s figures', () => {
 
 test('a typed court name keeps the id of the directory court of that name', () => {
   const history = buildHistory('Alex', [
-    buildSession('Alex', [], { ...startOn('2027-06-01'), court: 'Eastside', courtId: 'court1' }),
-    buildSession('Alex', [], { ...startOn('2027-06-02'), court: 'Riverside' }),
-    buildSession('Alex', [], { ...startOn('2027-06-03'), court: 'eastside' }),
+    buildSession('Alex', [], {
+      ...buildDateOptions('2027-06-01'),
+      court: 'Eastside',
+      courtId: 'court1',
+    }),
+    buildSession('Alex', [], { ...buildDateOptions('2027-06-02'), court: 'Riverside' }),
+    buildSession('Alex', [], { ...buildDateOptions('2027-06-03'), court: 'eastside' }),
   ]);
 
   expect(listPlayedCourts(history)).toEqual([

@@ -126,10 +126,10 @@ export function listSessionCounts(history) {
 export const listNames = (people) => people.map(({ person }) => person.name);
 
 /** Returns the options of a session that starts at 09:00 UTC on `date`. */
-export const startOn = (date: string) => ({ start: parseZonedTime(`${date}T09:00`) });
+export const buildDateOptions = (date: string) => ({ start: parseZonedTime(`${date}T09:00`) });
 
 /** Returns the options of a session on the default date. */
-export function startAt(clockTime: string, durationMin: number) {
+export function buildTimeOptions(clockTime: string, durationMin: number) {
   return { start: parseZonedTime(`2027-06-10T${clockTime}`), durationMin };
 }
 

@@ -16,7 +16,7 @@ import {
   buildSession,
   listSessionCounts,
   NOW,
-  startOn,
+  buildDateOptions,
 } from './fixtures';
 
 const [alex, blair] = ['Alex', 'Blair'].map((name) => buildLinkedPlayer(name));
@@ -61,7 +61,7 @@ describe('names', () => {
 });
 
 describe('“Same person as…”', () => {
-  const ownSession = buildSession('Alex', ['Marco'], startOn('2027-06-01'));
+  const ownSession = buildSession('Alex', ['Marco'], buildDateOptions('2027-06-01'));
   const sharedSession = buildSession('Blair', [alex, 'Marco']);
   const personAliases = [buildAlias('Blair/Marco', 'Alex/Marco')];
   const listTargetNames = (history, personKey: string) =>
@@ -181,11 +181,11 @@ test('partners rank by recent and frequent play, then by name', () => {
   );
   const sessions = [
     ...['01', '02', '03', '04'].map((day) =>
-      buildSession('Alex', ['Former regular'], startOn(`2026-06-${day}`)),
+      buildSession('Alex', ['Former regular'], buildDateOptions(`2026-06-${day}`)),
     ),
-    buildSession('Alex', ['Twice'], startOn('2027-06-05')),
-    buildSession('Alex', ['Twice'], startOn('2027-06-08')),
-    buildSession('Alex', ['Once'], startOn('2027-06-14')),
+    buildSession('Alex', ['Twice'], buildDateOptions('2027-06-05')),
+    buildSession('Alex', ['Twice'], buildDateOptions('2027-06-08')),
+    buildSession('Alex', ['Once'], buildDateOptions('2027-06-14')),
   ];
   const ranked = rankPartners(buildHistory('Alex', sessions, { partners }), partners, NOW);
 

@@ -31,8 +31,8 @@ function createProxy(targetUrl: string): RequestHandler {
 }
 
 /** Starts the real server on a throwaway database, and serves a web export with it at `appUrl`. */
-export async function startAppServer(exportDirectory: string, serverOptions = {}) {
-  const server = await startTestServer({ clock: createOffsetClock(), ...serverOptions });
+export async function startAppServer(exportDirectory: string) {
+  const server = await startTestServer({ clock: createOffsetClock() });
   await seedSampleCourts(server.database);
   const site = await listenOnLoopback(
     express()

@@ -5,6 +5,7 @@ import {
 } from '@dinkbook/dev/app/deviceState';
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
+import { getField } from '../flows';
 import type { AppServer } from './appServer';
 import { collectConsoleErrors } from './consoleErrors';
 
@@ -35,13 +36,12 @@ export class Device {
   /** Starts at Welcome and ends at Home. A new account needs `displayName`. */
   async signIn(email: string, displayName?: string) {
     const { page } = this;
-    const getField = (name: string) => page.getByRole('textbox', { name, exact: true });
-    await getField('E-mail').fill(email);
+    await getField(page, 'E-mail').fill(email);
     await page.getByRole('button', { name: 'Send code' }).click();
-    await getField('Code').waitFor();
-    await getField('Code').fill(this.server.mail.getLatestCode(email));
+    await getField(page, 'Code').waitFor();
+    await getField(page, 'Code').fill(this.server.mail.getLatestCode(email));
     if (displayName) {
-      await getField('Your name').fill(displayName);
+      await getField(page, 'Your name').fill(displayName);
       await page.getByRole('button', { name: 'Continue' }).click();
     }
     await page.getByRole('button', { name: 'Log session' }).first().waitFor();

@@ -6,8 +6,6 @@ import { openDevice, type Device, type DeviceOptions } from './device';
 export { expect };
 
 interface Fixtures {
-  /** The options of `startTestServer`. Set them with `test.use`. */
-  serverOptions: object;
   /** The real server, on a database of this test's own. */
   server: AppServer;
   /** A console error on any opened device fails the test. */
@@ -15,10 +13,8 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  serverOptions: [{}, { option: true }],
-
-  async server({ serverOptions }, runTest) {
-    const server = await startAppServer(process.env.WEB_EXPORT_DIRECTORY, serverOptions);
+  async server({}, runTest) {
+    const server = await startAppServer(process.env.WEB_EXPORT_DIRECTORY);
     await runTest(server);
     await server.stop();
   },

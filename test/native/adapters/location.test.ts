@@ -49,15 +49,15 @@ test('is unavailable after ten seconds without a position', async () => {
 });
 
 test.each([
-  { granted: true, canAskAgain: true, expected: false },
-  { granted: false, canAskAgain: true, expected: false },
-  { granted: false, canAskAgain: false, expected: true },
+  { granted: true, canAskAgain: true, expected: 'granted' },
+  { granted: false, canAskAgain: true, expected: 'promptable' },
+  { granted: false, canAskAgain: false, expected: 'denied' },
 ])(
-  'reads granted $granted and canAskAgain $canAskAgain as denied $expected, without a prompt',
+  'reads granted $granted and canAskAgain $canAskAgain as $expected, without a prompt',
   async ({ expected, ...permission }) => {
     Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
 
-    expect(await deviceLocation.isPermissionDenied()).toBe(expected);
+    expect(await deviceLocation.getPermission()).toBe(expected);
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   },
 );

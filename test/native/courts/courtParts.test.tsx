@@ -64,18 +64,21 @@ describe('the court map', () => {
   });
 });
 
-test('Near me is enabled again after the user allows location in the system settings', async () => {
-  const location = { isPermissionDenied: jest.fn().mockResolvedValue(true) };
+test.each([
+  ['granted', 'off'],
+  ['promptable', 'denied'],
+])('after a denial, the permission %s leaves Near me %s', async (permission, expectedStatus) => {
+  const location = { getPermission: jest.fn().mockResolvedValue('denied') };
   const appLifecycle = { subscribe: jest.fn() };
   const { result } = renderHook(useNearMe, { wrapper: createWrapper({ location, appLifecycle }) });
   await act(async () => {});
   expect(result.current.state.status).toBe('denied');
 
-  location.isPermissionDenied.mockResolvedValue(false);
+  location.getPermission.mockResolvedValue(permission);
   const [notifyForeground] = appLifecycle.subscribe.mock.lastCall;
   await act(async () => notifyForeground());
 
-  expect(result.current.state.status).toBe('off');
+  expect(result.current.state.status).toBe(expectedStatus);
 });
 
 test('the native picker reports the chosen court type', () => {

@@ -35,6 +35,12 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
+/** Presses the control around a labelled child. Testing Library does not join labels into a name. */
+export async function pressLabel(label: string) {
+  const [child] = await screen.findAllByLabelText(label, {}, WAIT_OPTIONS);
+  await act(async () => fireEvent.press(child));
+}
+
 export async function waitForTextRemoval(text: string) {
   await waitFor(() => {
     if (screen.queryByText(text)) throw new Error(`The text "${text}" is still on the screen`);
@@ -49,7 +55,7 @@ export async function renderApp({ isSignedIn = true, ...adapterOverrides } = {})
   const adapters = {
     ...device.createAdapters(),
     appleSignIn: null,
-    location: { isPermissionDenied: async () => false, requestPosition: jest.fn() },
+    location: { getPermission: async () => 'promptable', requestPosition: jest.fn() },
     links: { openUrl: jest.fn(), openAppSettings: jest.fn() },
     sharing: { shareText: jest.fn() },
     haptics: { playSelection: jest.fn(), playImpact: jest.fn() },

@@ -17,10 +17,13 @@ export function useNearMe(): NearMe {
 
   useEffect(() => {
     async function refreshPermission() {
-      const isDenied = await location.isPermissionDenied();
+      const permission = await location.getPermission();
       setState((current) => {
-        if (isDenied) return { status: 'denied' };
-        return current.status === 'denied' ? { status: 'off' } : current;
+        if (permission === 'denied') return { status: 'denied' };
+        // Android is still promptable after a first denial, which must not undo that denial.
+        return permission === 'granted' && current.status === 'denied'
+          ? { status: 'off' }
+          : current;
       });
     }
     void refreshPermission();

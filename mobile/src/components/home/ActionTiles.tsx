@@ -1,6 +1,6 @@
 import { useAppNavigation } from '../../navigation/routes';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { useOpenNewRoundRobin } from '../roundRobin/useStartRoundRobin';
+import { useOpenNewRoundRobin } from '../roundRobin/useOpenNewRoundRobin';
 import { AppText } from '../ui/AppText';
 import { ButtonRow } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -14,24 +14,24 @@ function ArrivalNotice() {
   const { actions } = useAccount();
   const navigation = useAppNavigation();
   const user = useUser();
-  const waitingCount = usePlayHistory().outings.filter(({ entries }) =>
+  const sharedOutingCount = usePlayHistory().outings.filter(({ entries }) =>
     entries.some(({ session }) => session.creatorId !== user.id),
   ).length;
   const dismiss = useAction(() => actions.updatePreferences({ showsArrivalNotice: false }));
   const dismissNotice = useEffectEvent(dismiss.run);
-  const hasNothingToShow = waitingCount === 0 && !needsUsualEmail(user);
+  const hasNothingToShow = sharedOutingCount === 0 && !needsUsualEmail(user);
 
   // Otherwise a session that a partner logs later would be announced as having waited.
   useEffect(() => {
     if (hasNothingToShow) dismissNotice();
   }, [hasNothingToShow]);
 
-  if (waitingCount === 0) return <RelayEmailNotice onDismiss={dismiss.run} />;
+  if (sharedOutingCount === 0) return <RelayEmailNotice onDismiss={dismiss.run} />;
   return (
     <Notice
       icon="sparkles"
       tone="win"
-      title={`${formatCount(waitingCount, 'session was', 'sessions were')} waiting for you`}
+      title={`${formatCount(sharedOutingCount, 'session was', 'sessions were')} waiting for you`}
       message="Your partners have been keeping score, and it all counts in your stats."
     >
       <Chip

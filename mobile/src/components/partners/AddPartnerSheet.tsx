@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useAccount, useAdapters } from '../../context/appContexts';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { Button } from '../ui/Button';
-import { Sheet, useCloseSheet } from '../ui/Sheet';
+import { Sheet } from '../ui/Sheet';
+import { useCloseSheet, useSheetDiscardGuard } from '../ui/useSheetState';
 import { PartnerFields, usePartnerForm } from './PartnerFields';
 
 interface AddPartnerFormProps {
@@ -18,6 +19,7 @@ function AddPartnerForm({ initialName = '', playedWithUserId, onAdded }: AddPart
   const [partnerId] = useState(useAdapters().createId);
   const closeSheet = useCloseSheet();
   const form = usePartnerForm({ name: initialName, email: null, phone: null });
+  useSheetDiscardGuard(form.formState.isDirty);
   const submit = useFormSubmit(form, async (values) => {
     await actions.savePartner({ ...values, id: partnerId, playedWithUserId });
     closeSheet();
@@ -36,7 +38,7 @@ export function AddPartnerSheet({
   ...formProps
 }: AddPartnerFormProps & { onClose: () => void }) {
   return (
-    <Sheet title="New partner" hasForm onClose={onClose}>
+    <Sheet title="New partner" onClose={onClose}>
       <AddPartnerForm {...formProps} />
     </Sheet>
   );

@@ -6,7 +6,7 @@ import { object } from 'yup';
 
 import { useAdapters } from '../../context/appContexts';
 import { useUser } from '../../hooks/useAccountSelector';
-import { ErrorText } from '../ui/ErrorText';
+import { FormError } from '../ui/FormError';
 import { EMAIL_INPUT_PROPS, FormTextField, NAME_INPUT_PROPS } from '../ui/FormTextField';
 
 export type PartnerFormValues = Pick<PartnerPayload, 'name' | 'email' | 'phone'>;
@@ -52,7 +52,7 @@ export function PartnerFields({ form, autoFocus, onSubmit }: PartnerFieldsProps)
         helpText={`Their ${canVerifyPhone ? 'e-mail or phone' : 'e-mail'} is what gets them the credit, even if they join later. Only you see it.`}
       />
       <FormTextField {...sharedProps} name="phone" label="Phone (optional)" inputMode="tel" />
-      <ErrorText message={form.formState.errors.root?.message} />
+      <FormError control={form.control} />
     </>
   );
 }

@@ -31,7 +31,13 @@ export function PartnerPicker({
     () => rankPartners(history, partners, now),
     [history, partners, now],
   );
-  const suggestions = filterByName(rankedPartners, query, (partner) => partner.name).slice(
+  // Two records can be one person, through a shared account or an alias.
+  const getPersonKey = (partnerId: string) => history.directory.findKnownPerson(partnerId)?.key;
+  const selectedKeys = [history.input.user.id, ...selectedIds.map(getPersonKey)];
+  const selectablePartners = rankedPartners.filter(
+    ({ id }) => selectedIds.includes(id) || !selectedKeys.includes(getPersonKey(id)),
+  );
+  const suggestions = filterByName(selectablePartners, query, (partner) => partner.name).slice(
     0,
     MAX_SUGGESTED_PARTNERS,
   );

@@ -24,7 +24,7 @@ export function PersonMenu({ person }: { person: Person }) {
       icon: 'create',
       label: 'Edit partner',
       description: 'Name, e-mail and phone',
-      onPress: () => navigation.navigate('Partner', { partnerId: ownPartnerId }, { pop: true }),
+      onPress: () => navigation.navigate('Partner', { partnerId: ownPartnerId }),
     });
   }
   return (

@@ -46,14 +46,15 @@ export function AccountRows() {
     return isConfirmed && auth.signOut();
   });
 
-  const deleteAccount = useAction(async () => {
+  const deleteAccount = useAction(auth.deleteAccount);
+  const confirmDeletion = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: 'Delete your account?',
       message: describeAccountDeletion(store.getSnapshot()),
       confirmLabel: 'Delete account',
       isDestructive: true,
     });
-    return isConfirmed && auth.deleteAccount();
+    return isConfirmed && deleteAccount.run();
   });
 
   return (
@@ -68,8 +69,9 @@ export function AccountRows() {
         leading={<IconTile name="trash" tone="loss" />}
         title="Delete account"
         titleColor="loss"
+        subtitle={deleteAccount.isPending ? 'Deleting…' : undefined}
         hasChevron={false}
-        onPress={deleteAccount.run}
+        onPress={confirmDeletion.run}
       />
     </CardList>
   );

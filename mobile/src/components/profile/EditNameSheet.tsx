@@ -8,7 +8,8 @@ import { useUser } from '../../hooks/useAccountSelector';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { Button } from '../ui/Button';
 import { FormTextField, NAME_INPUT_PROPS } from '../ui/FormTextField';
-import { Sheet, useCloseSheet } from '../ui/Sheet';
+import { Sheet } from '../ui/Sheet';
+import { useCloseSheet, useSheetDiscardGuard } from '../ui/useSheetState';
 
 const resolver = yupResolver(object({ displayName: nameSchema }));
 
@@ -16,6 +17,7 @@ function NameForm() {
   const { actions } = useAccount();
   const closeSheet = useCloseSheet();
   const form = useForm({ defaultValues: { displayName: useUser().displayName ?? '' }, resolver });
+  useSheetDiscardGuard(form.formState.isDirty);
   const submit = useFormSubmit(
     form,
     (values) => actions.updateUser(values).then(closeSheet),
@@ -39,7 +41,7 @@ function NameForm() {
 
 export function EditNameSheet({ onClose }: { onClose: () => void }) {
   return (
-    <Sheet title="Display name" hasForm onClose={onClose}>
+    <Sheet title="Display name" onClose={onClose}>
       <NameForm />
     </Sheet>
   );

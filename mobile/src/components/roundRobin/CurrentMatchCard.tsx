@@ -1,7 +1,12 @@
 import { View, type ViewProps } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
-import { formatBye, formatMatchLabel, selectPeople } from '../../format/roundRobin';
+import {
+  formatBye,
+  formatMatchLabel,
+  formatWinnerPrompt,
+  selectPeople,
+} from '../../format/roundRobin';
 import { joinDetails } from '../../format/text';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
@@ -11,7 +16,7 @@ import { Card } from '../ui/Card';
 import { LabelledGraphic } from '../ui/LabelledGraphic';
 import { layout } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
-import { formatWinnerPrompt, type MatchProps } from './MatchRow';
+import type { MatchProps } from './MatchRow';
 import type { MatchSide } from './matchSides';
 import { SideLabel } from './SideLabel';
 

@@ -1,4 +1,4 @@
-import { isScored, type Match, type ScoredMatch } from '@dinkbook/core';
+import { getWinningSide, isScored, type Match, type ScoredMatch } from '@dinkbook/core';
 import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../constants/theme';
@@ -6,6 +6,7 @@ import {
   formatBye,
   formatMatchLabel,
   formatSide,
+  formatWinnerPrompt,
   selectPeople,
   type PeopleByPlayerId,
 } from '../../format/roundRobin';
@@ -21,14 +22,6 @@ export interface MatchProps {
   people: PeopleByPlayerId;
   /** Absent when the match is read-only. */
   onSelect?: (selection: MatchSelection) => void;
-}
-
-function getWinningSide(match: ScoredMatch): MatchSide {
-  return match.scoreA > match.scoreB ? 'sideA' : 'sideB';
-}
-
-export function formatWinnerPrompt(match: Match): string {
-  return `Winner of match ${match.order}:`;
 }
 
 function SideNames({ match, people, side, onSelect }: MatchProps & { side: MatchSide }) {

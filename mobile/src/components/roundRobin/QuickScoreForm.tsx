@@ -1,5 +1,6 @@
 import {
   GAME_TARGETS,
+  getWinningSide,
   isScored,
   type GameTarget,
   type Match,
@@ -76,6 +77,12 @@ export function QuickScoreForm({
           </Touchable>
         ))}
       </View>
+      {isScored(match) && winningSide !== getWinningSide(match) && (
+        <Button
+          label={`Save as ${match.scoreB}–${match.scoreA}`}
+          onPress={() => onSubmit({ scoreA: match.scoreB, scoreB: match.scoreA })}
+        />
+      )}
       <AppText variant="overline" color="muted" numberOfLines={1} ellipsizeMode="middle" isDense>
         Points for {formatSide(match[losingSide], people)}
       </AppText>

@@ -1,5 +1,5 @@
 import { isScored, type Match, type MatchScore } from '@dinkbook/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { useAdapters } from '../../context/appContexts';
 import type { PeopleByPlayerId } from '../../format/roundRobin';
@@ -7,7 +7,8 @@ import { useAction } from '../../hooks/useAction';
 import { getErrorMessage } from '../../services/errors';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
-import { Sheet, useCloseSheet } from '../ui/Sheet';
+import { Sheet } from '../ui/Sheet';
+import { useCloseSheet } from '../ui/useSheetState';
 import type { MatchSelection } from './matchSides';
 import { QuickScoreForm } from './QuickScoreForm';
 import { TypedScoreForm } from './TypedScoreForm';
@@ -20,7 +21,7 @@ interface ScoreEditorProps {
   onSave: (match: Match, score: MatchScore | null) => Promise<void>;
 }
 
-function ScoreEditor({
+const ScoreEditor = memo(function ScoreEditor({
   match,
   selection,
   people,
@@ -30,8 +31,6 @@ function ScoreEditor({
   const { haptics } = useAdapters();
   const closeSheet = useCloseSheet();
   const [isTyping, setIsTyping] = useState(false);
-  // Read once, so the sheet keeps its height while it closes after a first score.
-  const [showsClearButton] = useState(canClear && isScored(match));
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const saveScore = useAction(
     async (score: MatchScore | null) => {
@@ -55,7 +54,7 @@ function ScoreEditor({
         <QuickScoreForm {...formProps} initialWinningSide={selection.winningSide} />
       )}
       <ErrorText message={errorMessage} />
-      {showsClearButton && (
+      {canClear && isScored(match) && (
         <Button
           label="Clear score"
           variant="destructive"
@@ -65,7 +64,7 @@ function ScoreEditor({
       )}
     </>
   );
-}
+});
 
 interface ScoreSheetProps extends ScoreEditorProps {
   matches: readonly Match[];
@@ -73,11 +72,15 @@ interface ScoreSheetProps extends ScoreEditorProps {
 }
 
 export function ScoreSheet({ matches, onClose, ...editorProps }: ScoreSheetProps) {
-  const match = matches.find(({ id }) => id === editorProps.selection.matchId);
+  // The editor keeps the props that it opened with, so a save renders only the standings again.
+  const [{ match, ...initialProps }] = useState({
+    ...editorProps,
+    match: matches.find(({ id }) => id === editorProps.selection.matchId),
+  });
   if (!match) return null;
   return (
     <Sheet title={`Match ${match.order}`} onClose={onClose}>
-      <ScoreEditor {...editorProps} match={match} />
+      <ScoreEditor {...initialProps} match={match} />
     </Sheet>
   );
 }

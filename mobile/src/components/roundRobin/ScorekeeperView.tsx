@@ -7,6 +7,7 @@ import { useIsSyncFailing } from '../../hooks/useAccountSelector';
 import { useAction } from '../../hooks/useAction';
 import { SyncBadge } from '../sync/SyncBadge';
 import { Button, ButtonRow } from '../ui/Button';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { StackHeader } from '../ui/Header';
 import { layout } from '../ui/layout';
 import { MenuButton } from '../ui/MenuButton';
@@ -41,21 +42,23 @@ export function ScorekeeperView({ session }: { session: RoundRobinSession }) {
     />
   );
   const footer = (
-    <ButtonRow>
-      <Button
-        label="Add a round"
-        variant="secondary"
-        disabled={!canAddRound(session.roundRobin)}
-        onPress={appendRound.run}
-        style={layout.fill}
-      />
-      <Button
-        label="Finish"
-        variant={scoreboard.scoredMatchCount === matches.length ? 'primary' : 'secondary'}
-        onPress={finish.run}
-        style={layout.fill}
-      />
-    </ButtonRow>
+    <DoubleTapGuard>
+      <ButtonRow>
+        <Button
+          label="Add a round"
+          variant="secondary"
+          disabled={!canAddRound(session.roundRobin)}
+          onPress={appendRound.run}
+          style={layout.fill}
+        />
+        <Button
+          label="Finish"
+          variant={scoreboard.scoredMatchCount === matches.length ? 'primary' : 'secondary'}
+          onPress={finish.run}
+          style={layout.fill}
+        />
+      </ButtonRow>
+    </DoubleTapGuard>
   );
 
   return (

@@ -9,6 +9,7 @@ import { NO_VALUE } from '../../format/text';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
+import { useSheetDiscardGuard } from '../ui/useSheetState';
 import { MATCH_SIDES, SCORE_FIELDS, type MatchSide } from './matchSides';
 import type { ScoreFormProps } from './QuickScoreForm';
 import { useScoreBoxStyles } from './scoreBoxStyles';
@@ -18,11 +19,10 @@ export function TypedScoreForm({ match, people, onSubmit, onSwitchMode }: ScoreF
   const styles = useStyles();
   const boxStyles = useScoreBoxStyles();
   const colors = useColors();
-  const [texts, setTexts] = useState({
-    scoreA: String(match.scoreA ?? ''),
-    scoreB: String(match.scoreB ?? ''),
-  });
+  const savedTexts = { scoreA: String(match.scoreA ?? ''), scoreB: String(match.scoreB ?? '') };
+  const [texts, setTexts] = useState(savedTexts);
   const [error, setError] = useState<string | null>(null);
+  useSheetDiscardGuard(texts.scoreA !== savedTexts.scoreA || texts.scoreB !== savedTexts.scoreB);
 
   function changeText(side: MatchSide, text: string) {
     setTexts({ ...texts, [SCORE_FIELDS[side]]: text });

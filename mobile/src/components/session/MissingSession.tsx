@@ -13,7 +13,7 @@ export function MissingSession() {
           icon="trash"
           tone="neutral"
           title="This session is gone"
-          message="It was deleted or hidden on another phone."
+          message="It was deleted or hidden."
         >
           <Button label="Go to Home" onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />
         </EmptyState>

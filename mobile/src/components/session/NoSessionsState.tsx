@@ -1,7 +1,7 @@
 import type { Tone } from '../../constants/theme';
 import { useIsSyncFailing, useSyncStatus } from '../../hooks/useAccountSelector';
 import { useAppNavigation } from '../../navigation/routes';
-import { useOpenNewRoundRobin } from '../roundRobin/useStartRoundRobin';
+import { useOpenNewRoundRobin } from '../roundRobin/useOpenNewRoundRobin';
 import { Button } from '../ui/Button';
 import { EmptyState, LoadingState } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';

@@ -28,6 +28,7 @@ export function SameOutingNotice({ control, sessionId }: SameOutingNoticeProps) 
   if (!entry) return null;
   return (
     <Notice
+      isDense
       icon="people"
       tone="primary"
       title={`${formatCreatorName(entry.session, entry.people)} already logged this`}

@@ -12,6 +12,7 @@ import { RefusalNotice } from '../sync/RefusalNotice';
 import { useSyncBadge } from '../sync/SyncBadge';
 import { Badge } from '../ui/Badge';
 import { Button, ButtonRow } from '../ui/Button';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { HeroScreen } from '../ui/HeroScreen';
 import { layout } from '../ui/layout';
 import { MenuButton } from '../ui/MenuButton';
@@ -57,16 +58,18 @@ export function SessionDetailLayout({
         />
       }
       footer={
-        <ButtonRow>
-          <Button
-            label="Share"
-            icon="share-outline"
-            variant="secondary"
-            onPress={share.run}
-            style={layout.fill}
-          />
-          <Button {...mainAction} style={layout.fill} />
-        </ButtonRow>
+        <DoubleTapGuard>
+          <ButtonRow>
+            <Button
+              label="Share"
+              icon="share-outline"
+              variant="secondary"
+              onPress={share.run}
+              style={layout.fill}
+            />
+            <Button {...mainAction} style={layout.fill} />
+          </ButtonRow>
+        </DoubleTapGuard>
       }
     >
       {badges.length > 0 && (

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMemo } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useController, useForm, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -13,6 +13,7 @@ import { PartnerPicker } from '../partners/PartnerPicker';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/Card';
 import { ErrorText } from '../ui/ErrorText';
+import { FormError } from '../ui/FormError';
 import { StackHeader } from '../ui/Header';
 import { SwitchRow } from '../ui/ListRow';
 import { Screen, ScrollBody } from '../ui/Screen';
@@ -25,6 +26,17 @@ import { createSessionFormSchema, type SessionFormValues } from './sessionFormVa
 import type { SessionTemplate } from './sessionTemplates';
 import { SetsField } from './SetsField';
 import { StartField } from './StartField';
+
+function CourtField({ control }: { control: Control<SessionFormValues> }) {
+  const { field, formState } = useController({ control, name: 'court' });
+  return (
+    <CourtPicker
+      value={field.value}
+      onChange={field.onChange}
+      error={formState.errors.court?.courtText?.message}
+    />
+  );
+}
 
 interface SessionFormProps {
   title: string;
@@ -62,7 +74,7 @@ export function SessionForm({
   });
 
   function applyTemplate({ court, partnerIds, durationMin }: SessionTemplate) {
-    const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+    const options = { shouldDirty: true, shouldValidate: true };
     form.setValue('court', court, options);
     form.setValue('partnerIds', partnerIds, options);
     form.setValue('durationMin', durationMin, options);
@@ -71,7 +83,7 @@ export function SessionForm({
   const footer = (
     <>
       {!isRoundRobin && <SameOutingNotice control={control} sessionId={sessionId} />}
-      <ErrorText message={formState.errors.root?.message} />
+      <FormError control={control} />
       <Button label="Save" onPress={submit.run} />
     </>
   );
@@ -92,28 +104,20 @@ export function SessionForm({
           />
         )}
         <Section title="Court">
-          <Controller
-            control={control}
-            name="court"
-            render={({ field }) => (
-              <CourtPicker
-                value={field.value}
-                onChange={field.onChange}
-                error={formState.errors.court?.courtText?.message}
-              />
-            )}
-          />
+          <CourtField control={control} />
         </Section>
         {!isRoundRobin && (
           <Section title="Partners">
             <Controller
               control={control}
               name="partnerIds"
-              render={({ field }) => (
-                <PartnerPicker selectedIds={field.value} onChange={field.onChange} />
+              render={({ field, fieldState }) => (
+                <>
+                  <PartnerPicker selectedIds={field.value} onChange={field.onChange} />
+                  <ErrorText message={fieldState.error?.message} />
+                </>
               )}
             />
-            <ErrorText message={formState.errors.partnerIds?.message} />
           </Section>
         )}
         <Section title="Duration and start">

@@ -34,7 +34,9 @@ export function StartField({ control }: { control: Control<SessionFormValues> })
 
   function moveToShortcutDay() {
     const wallClockMs = toWallClockMs(start) + (daysAgo - shortcut.daysAgo) * DAY_MS;
-    field.onChange(setWallClock(start, wallClockMs, clock));
+    const movedStart = setWallClock(start, wallClockMs, clock);
+    // A clock time that today has not reached falls back to a session that ends now.
+    field.onChange(movedStart.epochMs > now.epochMs ? null : movedStart);
   }
 
   return (

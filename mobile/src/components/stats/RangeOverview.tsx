@@ -1,4 +1,5 @@
 import { rankOpponents, type StatsRange } from '@dinkbook/core';
+import { useDeferredValue } from 'react';
 
 import { formatCount } from '../../format/text';
 import { useAppNavigation } from '../../navigation/routes';
@@ -13,6 +14,8 @@ import { useRangeStats } from './useRangeStats';
 export function RangeOverview({ range, onShowAll }: { range: StatsRange; onShowAll: () => void }) {
   const navigation = useAppNavigation();
   const { stats, namesakes } = useRangeStats(range);
+  // The chart is the slowest part and is below the fold, so the figures are painted first.
+  const trend = useDeferredValue(stats.trend);
   if (stats.sessionCount === 0) return <EmptyRangeState range={range} onShowAll={onShowAll} />;
 
   const openPeople = () => navigation.navigate('People', { range });
@@ -36,7 +39,7 @@ export function RangeOverview({ range, onShowAll }: { range: StatsRange; onShowA
         )}
       </RankingCard>
       <RecordLeaders people={stats.people} />
-      <TrendCard trend={stats.trend} />
+      <TrendCard trend={trend} />
       <RankingCard
         title="Top opponents"
         people={rankOpponents(stats.people)}

@@ -1,5 +1,5 @@
 import { MONTHS_PER_YEAR, type MonthTotals } from '@dinkbook/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -11,7 +11,7 @@ import { TrendTable } from './TrendTable';
 /** Keeps the bars visible when one session is dated decades back. */
 const MAX_YEAR_COUNT = 10;
 
-export function TrendCard({ trend }: { trend: readonly MonthTotals[] }) {
+export const TrendCard = memo(function TrendCard({ trend }: { trend: readonly MonthTotals[] }) {
   const [showsTable, setShowsTable] = useState(false);
   const months = trend.slice(-MAX_YEAR_COUNT * MONTHS_PER_YEAR);
   return (
@@ -30,4 +30,4 @@ export function TrendCard({ trend }: { trend: readonly MonthTotals[] }) {
       )}
     </Card>
   );
-}
+});

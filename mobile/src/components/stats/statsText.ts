@@ -1,8 +1,8 @@
 import { getWinPercentage, STATS_RANGES, type SetRecord, type StatsRange } from '@dinkbook/core';
 
+import { MINUTES_PER_HOUR } from '../../format/dates';
 import { NO_VALUE } from '../../format/text';
 
-const MINUTES_PER_HOUR = 60;
 const MAX_HOURS_WITH_DECIMAL = 10;
 
 export const RANGE_LABELS: Record<StatsRange, string> = {

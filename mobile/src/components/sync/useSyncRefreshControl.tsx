@@ -1,28 +1,20 @@
 import { RefreshControl } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ColorName } from '../../constants/theme';
-import { useAccount } from '../../context/appContexts';
-import { useAction } from '../../hooks/useAction';
 import { useColors } from '../../hooks/useTheme';
-import { showToast } from '../ui/toast';
+import { useSyncNow } from './useSyncNow';
 
-export function useSyncNow() {
-  const { sync } = useAccount();
-  return useAction(async () => {
-    const hasSynced = await sync.syncNow();
-    if (!hasSynced)
-      showToast('Couldn’t sync. Everything is safe on this phone.', { isError: true });
-  });
-}
-
-export function useSyncRefreshControl(spinnerColor: ColorName = 'muted') {
+export function useSyncRefreshControl({ isOnHero = false } = {}) {
   const colors = useColors();
-  const syncNow = useSyncNow();
+  const insets = useSafeAreaInsets();
+  const { syncNow, isSyncing } = useSyncNow();
   return (
     <RefreshControl
-      refreshing={syncNow.isPending}
-      onRefresh={syncNow.run}
-      tintColor={colors[spinnerColor]}
+      refreshing={isSyncing}
+      onRefresh={syncNow}
+      // A hero scrolls under the status bar.
+      progressViewOffset={isOnHero ? insets.top : 0}
+      tintColor={isOnHero ? colors.onHero : colors.muted}
       colors={[colors.primary]}
       progressBackgroundColor={colors.card}
     />

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { radii, spacing, tones, type Tone } from '../../constants/theme';
@@ -7,6 +7,8 @@ import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+// iOS has no accessibility trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const INDICATOR_SPRING = { duration: 300, dampingRatio: 0.6 };
 
 export interface TabAppearance {
@@ -30,7 +32,7 @@ export function TabButton({ label, appearance, isActive, onPress }: TabButtonPro
     transform: [{ scaleX: withSpring(isActive ? 1 : 0.5, INDICATOR_SPRING) }],
   }));
   return (
-    <Touchable role="tab" aria-selected={isActive} onPress={onPress} style={styles.button}>
+    <Touchable role={TAB_ROLE} aria-selected={isActive} onPress={onPress} style={styles.button}>
       <View style={styles.iconFrame}>
         <Animated.View style={[styles.indicator, { backgroundColor }, indicatorStyle]} />
         <Icon

@@ -1,4 +1,4 @@
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { maxFontScales, typography, type ColorName, type TextVariant } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
@@ -26,7 +26,9 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={isDense ? maxFontScales.dense : maxFontScales.standard}
       {...textProps}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);

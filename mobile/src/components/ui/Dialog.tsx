@@ -1,9 +1,11 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Overlay } from './Overlay';
 
 export interface DialogRequest<Value extends string = string> {
@@ -21,10 +23,15 @@ interface DialogProps {
 
 export function Dialog({ request, onAnswer }: DialogProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingVertical = Math.max(insets.top, insets.bottom) + spacing.large;
   return (
     <Overlay role="alertdialog" label={request.title} onRequestClose={() => onAnswer(null)}>
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
-        <View style={styles.dialog}>
+      <ScrollView
+        style={styles.backdrop}
+        contentContainerStyle={[styles.centered, { paddingVertical }]}
+      >
+        <DoubleTapGuard style={styles.dialog}>
           <AppText role="heading" variant="heading">
             {request.title}
           </AppText>
@@ -39,7 +46,7 @@ export function Dialog({ request, onAnswer }: DialogProps) {
             variant="text"
             onPress={() => onAnswer(null)}
           />
-        </View>
+        </DoubleTapGuard>
       </ScrollView>
     </Overlay>
   );
@@ -47,7 +54,7 @@ export function Dialog({ request, onAnswer }: DialogProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
-  centered: { flexGrow: 1, justifyContent: 'center', padding: spacing.large },
+  centered: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.large },
   dialog: {
     gap: spacing.small,
     padding: 20,

@@ -33,7 +33,7 @@ export function EmptyState({ icon, tone = 'primary', title, message, children }:
 export function LoadingState({ message }: { message: string }) {
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={message} color={useColors().primary} />
+      <ActivityIndicator aria-hidden color={useColors().primary} />
       <AppText color="muted" align="center">
         {message}
       </AppText>

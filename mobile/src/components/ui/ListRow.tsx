@@ -82,7 +82,8 @@ export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps) 
       {...contentProps}
       trailing={
         <Switch
-          aria-label={contentProps.title}
+          // Switch maps no aria-* prop to the native one.
+          accessibilityLabel={contentProps.title}
           value={value}
           onValueChange={onChange}
           hitSlop={spacing.medium}

@@ -4,7 +4,8 @@ import { CardList } from './Card';
 import { IconTile, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
-import { Sheet, useCloseSheet } from './Sheet';
+import { Sheet } from './Sheet';
+import { useCloseSheet } from './useSheetState';
 
 export interface MenuItem {
   icon: IconName;

@@ -12,19 +12,25 @@ interface NoticeProps extends PropsWithChildren {
   tone?: Tone;
   title: string;
   message?: string;
+  /** Limits font scaling, for a notice in a footer, which does not scroll. */
+  isDense?: boolean;
 }
 
 /** A tinted banner. Its children, usually chips with the button role, appear under the text. */
-export function Notice({ icon, tone = 'notice', title, message, children }: NoticeProps) {
+export function Notice({ icon, tone = 'notice', title, message, isDense, children }: NoticeProps) {
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.notice, { backgroundColor: useColors()[background] }]}>
       <Icon name={icon} color={foreground} />
       <View style={layout.fill}>
-        <AppText variant="label" color={foreground}>
+        <AppText variant="label" color={foreground} isDense={isDense}>
           {title}
         </AppText>
-        {message !== undefined && <AppText variant="help">{message}</AppText>}
+        {message !== undefined && (
+          <AppText variant="help" isDense={isDense}>
+            {message}
+          </AppText>
+        )}
         {Boolean(children) && <View style={styles.actions}>{children}</View>}
       </View>
     </View>

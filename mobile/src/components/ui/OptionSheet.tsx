@@ -4,7 +4,8 @@ import { filterByName } from '../../format/search';
 import { AppText } from './AppText';
 import { CardList } from './Card';
 import { ListRow } from './ListRow';
-import { Sheet, useCloseSheet } from './Sheet';
+import { Sheet } from './Sheet';
+import { useCloseSheet } from './useSheetState';
 import { SearchField } from './TextField';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;

@@ -57,6 +57,9 @@ export function Overlay({ role, label, onRequestClose, children }: OverlayProps)
         key={portalKey}
         role={role}
         aria-modal
+        // View maps no aria-modal to the native prop.
+        accessibilityViewIsModal
+        collapsable={false}
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
         style={StyleSheet.absoluteFill}

@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useRef, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
+import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { createThemedStyles } from '../../hooks/useTheme';
 
 interface ScreenProps extends PropsWithChildren {
@@ -16,15 +17,10 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ header, footer, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const bottomInset = Math.max(insets.bottom + useKeyboardInset() - tabBarHeight, 0);
   return (
-    // The keyboard covers the bottom inset, so the offset removes that padding while it is open.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.screen}
-    >
+    <View style={styles.screen}>
       {header}
       <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>{children}</View>
       {Boolean(footer) && (
@@ -32,7 +28,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
           {footer}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

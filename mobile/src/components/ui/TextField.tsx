@@ -117,9 +117,6 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: fontFamilies.medium,
     fontSize: 16,
     color: colors.text,
-    // The frame's border is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   clear: {
     width: sizes.touchTarget,

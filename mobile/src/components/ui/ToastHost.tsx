@@ -4,6 +4,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { radii, sizes, spacing } from '../../constants/theme';
+import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -46,7 +47,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
-  const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const bottomOffset = useSafeAreaInsets().bottom + useKeyboardInset() + BOTTOM_OFFSET;
   const isMotionReduced = useReducedMotion();
   return (
     <Toast
@@ -54,6 +55,8 @@ export function ToastHost() {
       config={TOAST_CONFIG}
       position="bottom"
       bottomOffset={bottomOffset}
+      // The library avoids the keyboard on iOS only.
+      avoidKeyboard={false}
       animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
     />
   );
