@@ -7,7 +7,7 @@ import { object } from 'yup';
 import { ContactCodeEntry } from '../components/account/ContactCodeEntry';
 import { AppText } from '../components/ui/AppText';
 import { Button, ButtonRow } from '../components/ui/Button';
-import { ErrorText } from '../components/ui/ErrorText';
+import { FormError } from '../components/ui/FormError';
 import { FormTextField, NAME_INPUT_PROPS } from '../components/ui/FormTextField';
 import { TabHeader } from '../components/ui/Header';
 import { layout } from '../components/ui/layout';
@@ -107,7 +107,7 @@ export function FirstRunScreen() {
           autoComplete="tel"
           onSubmitEditing={submit.run}
         />
-        <ErrorText message={form.formState.errors.root?.message} />
+        <FormError control={form.control} />
       </ScrollBody>
     </Screen>
   );

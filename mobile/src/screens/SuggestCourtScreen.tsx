@@ -6,7 +6,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { CourtSettingPicker } from '../components/courts/CourtSettingPicker';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
-import { ErrorText } from '../components/ui/ErrorText';
+import { FormError } from '../components/ui/FormError';
 import { FormTextField, NAME_INPUT_PROPS } from '../components/ui/FormTextField';
 import { StackHeader } from '../components/ui/Header';
 import { Screen, ScrollBody } from '../components/ui/Screen';
@@ -24,7 +24,7 @@ export function SuggestCourtScreen({ navigation }: ScreenProps<'SuggestCourt'>) 
     resolver: yupResolver(courtSuggestionSchema),
     defaultValues: { name: '', address: '', bookingUrl: '', indoor: 'unknown' },
   });
-  const { isDirty, errors } = form.formState;
+  const { isDirty } = form.formState;
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
   const submission = useFormSubmit(form, async (suggestion) => {
@@ -41,7 +41,7 @@ export function SuggestCourtScreen({ navigation }: ScreenProps<'SuggestCourt'>) 
       header={<StackHeader title="Suggest a court" isModal />}
       footer={
         <>
-          <ErrorText message={errors.root?.message} />
+          <FormError control={form.control} />
           <Button
             label="Send suggestion"
             isLoading={submission.isPending}

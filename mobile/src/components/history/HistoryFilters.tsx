@@ -66,7 +66,6 @@ function FilterChip({ title, unfilteredLabel, choice, listOptions, onChange }: F
         isSelected={choice !== undefined}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
-        style={layout.shrink}
       />
       {isOpen && (
         <OptionSheet
@@ -109,8 +108,7 @@ export function HistoryFilters({ choices, onChange }: HistoryFiltersProps) {
 
 const styles = StyleSheet.create({
   filters: {
-    flexDirection: 'row',
-    gap: spacing.small,
+    ...layout.wrap,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.small,
   },

@@ -27,7 +27,7 @@ export function PlayerCard({ now }: { now: ZonedTime }) {
       <View style={layout.row}>
         <Avatar person={{ name, isViewer: true }} size={48} />
         <View style={layout.fill}>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={2} isDense>
             {getGreeting(now)}, {name}
           </AppText>
           <AppText variant="help" color="muted">

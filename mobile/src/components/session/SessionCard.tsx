@@ -46,7 +46,7 @@ export const SessionCard = memo(function SessionCard({ entry, now }: SessionCard
       </LabelledGraphic>
       <View style={layout.fill}>
         <View style={layout.row}>
-          <AppText variant="row" numberOfLines={1} style={layout.fill}>
+          <AppText variant="row" numberOfLines={2} style={layout.fill}>
             {formatSessionTitle(session)}
           </AppText>
           {sets && (

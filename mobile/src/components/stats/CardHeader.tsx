@@ -8,7 +8,7 @@ import { layout } from '../ui/layout';
 export function CardHeader({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <View style={layout.row}>
-      <AppText role="heading" variant="heading" style={layout.fill}>
+      <AppText role="heading" variant="heading" isDense style={layout.fill}>
         {title}
       </AppText>
       {children}

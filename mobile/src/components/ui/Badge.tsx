@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: useColors()[background] }]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <AppText variant="caption" color={foreground} numberOfLines={1} style={layout.shrink}>
+      <AppText variant="caption" color={foreground} numberOfLines={1} isDense style={layout.shrink}>
         {label}
       </AppText>
     </View>

@@ -56,7 +56,7 @@ export function Button({
         variant={isCompact ? 'label' : 'row'}
         color={foreground}
         align="center"
-        numberOfLines={2}
+        numberOfLines={3}
         style={layout.shrink}
       >
         {label}

@@ -22,7 +22,7 @@ function RowContent({ title, titleColor, subtitle, leading, trailing }: RowConte
     <>
       {leading}
       <View style={layout.fill}>
-        <AppText variant="row" color={titleColor} numberOfLines={2}>
+        <AppText variant="row" color={titleColor} numberOfLines={3}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
