@@ -64,6 +64,22 @@ test.each([
   }
 });
 
+test.each([1, 2])(
+  'a kill after write %i of an opted-out session leaves no workout',
+  async (callCount) => {
+    const phone = await createHealthPhone(server);
+    const kill = scheduleKill(phone, callCount);
+    await Promise.allSettled([phone.logSession(45, { healthOptOut: true })]);
+    kill.cancel();
+
+    await phone.restart();
+    await phone.sync();
+
+    expect(phone.getWorkoutMinutes()).toEqual([]);
+    expect(phone.device.getSnapshot().syncStates.size).toBe(0);
+  },
+);
+
 test('a Health failure does not block the save', async () => {
   const phone = await createHealthPhone(server);
   vi.spyOn(phone.health, 'saveWorkout').mockRejectedValue(new Error('HealthKit is busy'));

@@ -41,7 +41,9 @@ export async function saveSession(
 
   const operations: WriteOperation[] = [put];
   if (healthOptOut !== undefined && healthOptOut !== savedSession.healthOptOut) {
-    operations.push({ table: 'session_players', op: 'put', payload: { sessionId, healthOptOut } });
+    // Stored first, so that a kill between the two writes cannot leave a session without it.
+    const payload = { sessionId, healthOptOut };
+    operations.unshift({ table: 'session_players', op: 'put', payload });
   }
   await queueOperations(context, operations);
 }
