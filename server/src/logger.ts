@@ -4,6 +4,14 @@ export function createLogger(level: LevelWithSilent, destination?: DestinationSt
   return pino({ level, timestamp: pino.stdTimeFunctions.isoTime }, destination);
 }
 
+/**
+ * Sequelize reports a failed commit or rollback through `console.warn`, and has no option for it.
+ * The error message that it quotes is omitted, as in `describeError`.
+ */
+export function redirectConsoleWarnings(logger: Logger): void {
+  console.warn = (message: unknown) => logger.warn(String(message).replace(/".*"/s, '[omitted]'));
+}
+
 /** Returns the code of a Node.js, SMTP or PostgreSQL error, also when Sequelize has wrapped it. */
 export function getErrorCode(error: unknown): string | undefined {
   if (!(error instanceof Error)) return undefined;

@@ -12,7 +12,7 @@ import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import type { ServerDependencies } from './dependencies';
 import { closeServer } from './http/closeServer';
-import { createLogger } from './logger';
+import { createLogger, redirectConsoleWarnings } from './logger';
 import { createSmtpMailSender } from './messaging/mail';
 import { createGatewaySmsSender } from './messaging/sms';
 import { readSettings, SettingsError, type Settings } from './settings';
@@ -37,6 +37,7 @@ function createDependencies(settings: Settings): ServerDependencies {
 async function runServer(settings: Settings): Promise<void> {
   const dependencies = createDependencies(settings);
   const { database, logger } = dependencies;
+  redirectConsoleWarnings(logger);
   const migrations = await migrateDatabase(database).catch((error: unknown) => {
     if (!(error instanceof ConnectionError)) throw error;
     throw new SettingsError(`Cannot connect to DATABASE_URL: ${error.message}`);

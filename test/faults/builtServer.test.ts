@@ -131,6 +131,18 @@ describe('the built server', () => {
     expect(getIds((await alex.pull()).sessions)).toEqual(sessionIds);
   });
 
+  it('logs a failed rollback as JSON', async () => {
+    const loggingServer = await deployment.startServer();
+    const { block, response } = await startBlockedWrite(loggingServer);
+    await terminateConnections();
+    await block.release();
+    await response;
+    await loggingServer.stop('SIGTERM');
+
+    expect(loggingServer.errorLines).toEqual([]);
+    expect(JSON.stringify(loggingServer.logEntries)).toContain('Rolling back transaction');
+  });
+
   it('answers 503, and never 401, until the database accepts connections again', async () => {
     const alex = await signUp(server);
     const allowConnections = (isAllowed) =>
