@@ -61,8 +61,10 @@ function isEllipticCurveKey(pem = ''): boolean {
   }
 }
 
+const databaseUrlSchema = createUrlSchema('postgres:', 'postgresql:');
+
 const environmentSchema = object({
-  DATABASE_URL: createUrlSchema('postgres:', 'postgresql:'),
+  DATABASE_URL: databaseUrlSchema,
   SMTP_URL: createUrlSchema('smtp:', 'smtps:'),
   MAIL_FROM: string()
     .required(REQUIRED_MESSAGE)
@@ -110,7 +112,7 @@ function parseEnvironment<Values>(
 
 /** For commands that need the database alone. Throws a SettingsError. */
 export function readDatabaseUrl(environment: Environment): string {
-  const schema = object({ DATABASE_URL: createUrlSchema('postgres:', 'postgresql:') });
+  const schema = object({ DATABASE_URL: databaseUrlSchema });
   return parseEnvironment(schema, environment).DATABASE_URL;
 }
 

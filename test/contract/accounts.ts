@@ -8,10 +8,10 @@ import { saveRecord, verifyContact } from './scenarios';
 const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 
 export function defineAccountTests(backend) {
-  const post = (path, body) => createApiClient(backend.url).request('POST', path, body);
+  const sendPost = (path, body) => createApiClient(backend.url).request('POST', path, body);
 
   async function requestCode(email = createEmail()) {
-    await post('/auth/code', { email });
+    await sendPost('/auth/code', { email });
     return { email, code: backend.mail.getLatestCode(email) };
   }
 
@@ -21,7 +21,7 @@ export function defineAccountTests(backend) {
 
   it('creates an account for the first correct code', async () => {
     const { email, code } = await requestCode();
-    expect((await post('/auth/verify', { email, code })).body).toEqual({
+    expect((await sendPost('/auth/verify', { email, code })).body).toEqual({
       token: expect.any(String),
       user: {
         id: expect.any(String),
@@ -43,20 +43,23 @@ export function defineAccountTests(backend) {
 
   it('answers a code request alike for a known and an unknown e-mail', async () => {
     for (const email of [(await signUp(backend)).email, createEmail()]) {
-      expect(await post('/auth/code', { email })).toMatchObject({ status: 204, body: '' });
+      expect(await sendPost('/auth/code', { email })).toMatchObject({ status: 204, body: '' });
     }
   });
 
   it('accepts a code once, also when it is sent twice at the same moment', async () => {
     const body = await requestCode();
-    const responses = await Promise.all([post('/auth/verify', body), post('/auth/verify', body)]);
+    const responses = await Promise.all([
+      sendPost('/auth/verify', body),
+      sendPost('/auth/verify', body),
+    ]);
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
   });
 
   it('refuses an expired code with code_expired', async () => {
     const body = await requestCode();
     backend.clock.advanceTime(10 * MINUTE_MS);
-    expect(await post('/auth/verify', body)).toMatchObject({
+    expect(await sendPost('/auth/verify', body)).toMatchObject({
       status: 401,
       body: { error: 'code_expired', message: 'Code expired, send a new one' },
     });
@@ -68,20 +71,22 @@ export function defineAccountTests(backend) {
   ])('answers the correct code after %i wrong ones with %i', async (wrongCount, status) => {
     const { email, code } = await requestCode();
     const wrongBody = { email, code: getWrongCode(code) };
-    await Promise.all(Array.from({ length: wrongCount }, () => post('/auth/verify', wrongBody)));
-    expect((await post('/auth/verify', { email, code })).status).toBe(status);
+    await Promise.all(
+      Array.from({ length: wrongCount }, () => sendPost('/auth/verify', wrongBody)),
+    );
+    expect((await sendPost('/auth/verify', { email, code })).status).toBe(status);
   });
 
   it('refuses the code of another e-mail with code_invalid', async () => {
     const { code } = await requestCode();
-    expect(await post('/auth/verify', { email: createEmail(), code })).toMatchObject({
+    expect(await sendPost('/auth/verify', { email: createEmail(), code })).toMatchObject({
       status: 401,
       body: { error: 'code_invalid' },
     });
   });
 
   it('sends a code to a phone only for a signed-in user', async () => {
-    expect((await post('/auth/code', { phone: createPhone() })).status).toBe(401);
+    expect((await sendPost('/auth/code', { phone: createPhone() })).status).toBe(401);
   });
 
   it('revokes only the token that signs out', async () => {
@@ -136,6 +141,6 @@ export function defineAccountTests(backend) {
   });
 
   it('answers /auth/apple with 503 when Apple sign-in is not configured', async () => {
-    expect((await post('/auth/apple', { identityToken: 'token' })).status).toBe(503);
+    expect((await sendPost('/auth/apple', { identityToken: 'token' })).status).toBe(503);
   });
 }

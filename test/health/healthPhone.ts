@@ -10,7 +10,7 @@ import { createTestDevice } from '../support/testDevice';
 
 /**
  * A signed-in phone with Health sync on. Phones that share a `healthState` act as iPhones whose
- * Health data iCloud keeps equal. Every method resolves after the Health sync has come to rest.
+ * Health data iCloud keeps equal. Every method resolves once the Health sync is idle.
  */
 export async function createHealthPhone(
   backend,

@@ -14,7 +14,8 @@ const COURT = {
 
 describe('the in-memory backend', () => {
   let backend, alex;
-  const rename = () => alex.request('POST', '/sync', [createPut('users', { displayName: 'Alex' })]);
+  const renameUser = () =>
+    alex.request('POST', '/sync', [createPut('users', { displayName: 'Alex' })]);
 
   beforeEach(async () => {
     backend = await startMemoryBackend({ courts: [COURT] });
@@ -24,7 +25,11 @@ describe('the in-memory backend', () => {
 
   it('fails the given number of requests to the given path', async () => {
     backend.failRequests({ status: 503, count: 1, path: '/sync' });
-    const responses = [await alex.request('GET', '/history'), await rename(), await rename()];
+    const responses = [
+      await alex.request('GET', '/history'),
+      await renameUser(),
+      await renameUser(),
+    ];
     expect(responses.map(({ status }) => status)).toEqual([200, 503, 200]);
   });
 
@@ -33,13 +38,13 @@ describe('the in-memory backend', () => {
     ['dropResponse', 'Alex'],
   ])('closes the connection for %s, leaving the name %s', async (status, displayName) => {
     backend.failRequests({ status, count: 1 });
-    await expect(rename()).rejects.toThrow('fetch failed');
+    await expect(renameUser()).rejects.toThrow('fetch failed');
     expect((await alex.pull()).user.displayName).toBe(displayName);
   });
 
   it('delays a request until its clock has advanced', async () => {
     backend.delayRequests(5000);
-    const response = rename();
+    const response = renameUser();
     await vi.waitFor(() => expect(backend.clock.getPendingDelaysMs()).toEqual([5000]), 20_000);
     backend.clock.advanceTime(5000);
     expect((await response).status).toBe(200);

@@ -21,10 +21,10 @@ describe('POST /auth/apple', () => {
   afterAll(() => server.stop());
   afterEach(() => vi.restoreAllMocks());
 
-  const post = (credential) =>
+  const postCredential = (credential) =>
     createApiClient(server.url).request('POST', '/auth/apple', credential);
   const signIn = async (claims, fields = {}) =>
-    (await post({ ...(await apple.createCredential(claims)), ...fields })).body;
+    (await postCredential({ ...(await apple.createCredential(claims)), ...fields })).body;
   const deleteAccount = ({ token }) => createApiClient(server.url, token).request('DELETE', '/me');
 
   it('identifies an account by subject, and keeps the name from the first sign-in', async () => {
@@ -99,7 +99,7 @@ describe('POST /auth/apple', () => {
     ],
     ['no signature', createUnsignedCredential],
   ])('refuses a token with %s', async (_name, createCredential) => {
-    expect(await post(await createCredential())).toMatchObject({
+    expect(await postCredential(await createCredential())).toMatchObject({
       status: 401,
       body: { error: 'apple_token_invalid' },
     });
@@ -107,12 +107,12 @@ describe('POST /auth/apple', () => {
 
   it('answers 503 when Apple’s keys cannot be fetched', async () => {
     vi.spyOn(apple, 'getSigningKey').mockRejectedValue(new TypeError('fetch failed'));
-    expect((await post(await apple.createCredential())).status).toBe(503);
+    expect((await postCredential(await apple.createCredential())).status).toBe(503);
   });
 
   it('signs in when the authorization code cannot be exchanged', async () => {
     vi.spyOn(apple, 'exchangeAuthorizationCode').mockRejectedValue(new TypeError('fetch failed'));
-    expect((await post(await apple.createCredential())).status).toBe(200);
+    expect((await postCredential(await apple.createCredential())).status).toBe(200);
   });
 
   it('revokes the last refresh token when the account is deleted', async () => {

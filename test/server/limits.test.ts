@@ -79,15 +79,15 @@ describe('limits on writes', () => {
   it('takes 50,000 writes a day', async () => {
     const alex = await signUp(server, { displayName: 'Alex' });
     await runSql("UPDATE rate_limits SET points = 49999 WHERE key LIKE 'writes:%'");
-    const push = (length) =>
+    const pushWrites = (length) =>
       alex.request(
         'POST',
         '/sync',
         Array.from({ length }, () => createPut('users', {})),
       );
-    expect([await push(2), await push(1), await push(1)].map(({ status }) => status)).toEqual([
-      429, 200, 429,
-    ]);
+    expect(
+      [await pushWrites(2), await pushWrites(1), await pushWrites(1)].map(({ status }) => status),
+    ).toEqual([429, 200, 429]);
   });
 
   it('takes 500 new partner contacts a day, and still takes edits', async () => {
@@ -119,8 +119,8 @@ describe('limits on writes', () => {
     ['/sync', 4 * 1024 * 1024],
   ])('reads a body for %s of up to %i bytes', async (path, byteCount) => {
     const alex = await signUp(server);
-    const post = (length) => alex.request('POST', path, Buffer.from('{}'.padEnd(length)));
-    expect([(await post(byteCount)).status, (await post(byteCount + 1)).status]).toEqual([
+    const postBody = (length) => alex.request('POST', path, Buffer.from('{}'.padEnd(length)));
+    expect([(await postBody(byteCount)).status, (await postBody(byteCount + 1)).status]).toEqual([
       422, 413,
     ]);
   });

@@ -35,9 +35,9 @@ describe('readSettings', () => {
     ['SMS_GATEWAY_DOMAIN', '@example.com'],
     ['APPLE_PRIVATE_KEY', 'AuthKey'],
   ])('names an invalid %s without quoting its value', (name, value) => {
-    const read = () => readSettings({ ...ENVIRONMENT, [name]: value });
-    expect(read).toThrow(`${name} must`);
-    expect(read).not.toThrow(value);
+    const readInvalidSettings = () => readSettings({ ...ENVIRONMENT, [name]: value });
+    expect(readInvalidSettings).toThrow(`${name} must`);
+    expect(readInvalidSettings).not.toThrow(value);
   });
 
   it('names the Apple variables that a partial set lacks', () => {

@@ -13,9 +13,9 @@ import { ignoreExpectedError, startSimulatedDevice } from './simulatedDevice';
 const ACCOUNT_INDEX_BY_DEVICE = [0, 0, 0, 1, 2];
 const TURN_COUNT = 30;
 const STORAGE_FAULT_PROBABILITY = 0.25;
-const MAX_SETTLING_ROUNDS = 30;
+const MAX_DRAIN_ROUNDS = 30;
 
-async function createWorld(server, seed: number, events: string[]) {
+async function createSimulationContext(server, seed: number, events: string[]) {
   const random = createSeededRandom(seed);
   const accounts = [await signUp(server), await signUp(server), await signUp(server)];
   return {
@@ -47,19 +47,19 @@ function createDeviceSteps({ random }, { device, account }) {
   };
 }
 
-/** Another account uses the signed-out device, and must meet nothing of its owner's. */
-async function signInAsVisitor(world, { device, account }) {
-  world.logEvent('signInAsVisitor');
-  world.areFaultsEnabled = false;
-  await device.signIn(world.accounts.find((other) => other !== account).email);
+/** Another account uses the signed-out device, and must receive none of the first account's data. */
+async function signInAsOtherAccount(context, { device, account }) {
+  context.logEvent('signInAsOtherAccount');
+  context.areFaultsEnabled = false;
+  await device.signIn(context.accounts.find((other) => other !== account).email);
   await device.sync();
-  expectDeviceEqualsModel(device, world.model);
+  expectDeviceEqualsModel(device, context.model);
   await device.auth.signOut();
-  world.areFaultsEnabled = true;
+  context.areFaultsEnabled = true;
 }
 
-async function runStep(world, simulated, storageCallCount: number, step: () => Promise<void>) {
-  const { random } = world;
+async function runStep(context, simulated, storageCallCount: number, step: () => Promise<void>) {
+  const { random } = context;
   if (random.nextBoolean(STORAGE_FAULT_PROBABILITY)) {
     const callIndex = random.nextInteger(0, storageCallCount - 1);
     simulated.scheduleStorageFault(callIndex, random.nextBoolean(0.7));
@@ -67,17 +67,17 @@ async function runStep(world, simulated, storageCallCount: number, step: () => P
   await step().catch(ignoreExpectedError);
   await simulated.restartIfKilled();
   if (simulated.device.auth.getSnapshot().status === 'signedIn') return;
-  if (random.nextBoolean(0.3)) await signInAsVisitor(world, simulated);
+  if (random.nextBoolean(0.3)) await signInAsOtherAccount(context, simulated);
   await simulated.device.signIn(simulated.account.email);
 }
 
-/** One device's player does a few things. Then the device may restart, and may sync. */
-async function runTurn(world, devices) {
-  const { random, logEvent } = world;
+/** Runs 1 to 9 player steps on one device, then an optional sync and an optional restart. */
+async function runTurn(context, devices) {
+  const { random, logEvent } = context;
   const simulated = random.pickItem(devices);
   logEvent(`device ${devices.indexOf(simulated)}`);
   async function runCheckedStep(storageCallCount: number, step: () => Promise<void>) {
-    await runStep(world, simulated, storageCallCount, step);
+    await runStep(context, simulated, storageCallCount, step);
     expectLastSavesShown(simulated, devices);
   }
 
@@ -86,7 +86,7 @@ async function runTurn(world, devices) {
   }
   if (random.nextBoolean(0.8)) await runCheckedStep(8, simulated.runSync);
   if (random.nextBoolean(0.25)) {
-    const [name, step] = random.pickItem(Object.entries(createDeviceSteps(world, simulated)));
+    const [name, step] = random.pickItem(Object.entries(createDeviceSteps(context, simulated)));
     logEvent(name);
     await runCheckedStep(12, step);
   }
@@ -95,7 +95,7 @@ async function runTurn(world, devices) {
 /** Without faults, each player resolves their refused writes until the queue is empty. */
 async function drainQueue({ device, runSync, runPlayerStep }) {
   await runSync();
-  for (let round = 0; round < MAX_SETTLING_ROUNDS; round++) {
+  for (let round = 0; round < MAX_DRAIN_ROUNDS; round++) {
     if (device.getSnapshot().syncStates.size === 0) return;
     await runPlayerStep('resolveRefusal');
     await device.sync();
@@ -104,25 +104,25 @@ async function drainQueue({ device, runSync, runPlayerStep }) {
 
 /** Rejects when an invariant fails. It appends what happened, in order, to `events`. */
 export async function runSimulation(server, seed: number, events: string[]): Promise<void> {
-  const world = await createWorld(server, seed, events);
+  const context = await createSimulationContext(server, seed, events);
   const devices = [];
   try {
     for (const accountIndex of ACCOUNT_INDEX_BY_DEVICE) {
-      devices.push(await startSimulatedDevice(world, world.accounts[accountIndex]));
+      devices.push(await startSimulatedDevice(context, context.accounts[accountIndex]));
     }
-    for (let turn = 0; turn < TURN_COUNT; turn++) await runTurn(world, devices);
+    for (let turn = 0; turn < TURN_COUNT; turn++) await runTurn(context, devices);
 
-    world.areFaultsEnabled = false;
+    context.areFaultsEnabled = false;
     for (const simulated of devices) await drainQueue(simulated);
     for (const simulated of devices) {
       const { device } = simulated;
       await device.sync();
       expectLastSavesDelivered(simulated);
-      expectDeviceEqualsModel(device, world.model);
+      expectDeviceEqualsModel(device, context.model);
       await device.launch();
-      expectDeviceEqualsModel(device, world.model);
+      expectDeviceEqualsModel(device, context.model);
     }
-    expect(world.writeStatuses.actual).toEqual(world.writeStatuses.expected);
+    expect(context.writeStatuses.actual).toEqual(context.writeStatuses.expected);
   } finally {
     await Promise.all(devices.map(({ stop }) => stop()));
   }

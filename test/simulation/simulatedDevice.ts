@@ -16,7 +16,7 @@ import { createSaveLedger } from './saveLedger';
 const NETWORK_FAULT_PROBABILITY = 0.35;
 const EXTRA_STEP_NAMES = ['addPartner', 'addPartner', 'logSession', 'scoreMatch', 'editSession'];
 
-/** Lets the work that a step left behind, all of which runs in microtasks, come to an end. */
+/** Waits for a step's background work, all of which runs in microtasks. */
 const flushMicrotasks = () => new Promise(setImmediate);
 
 export function ignoreExpectedError(error: unknown): void {
@@ -24,12 +24,12 @@ export function ignoreExpectedError(error: unknown): void {
 }
 
 /** One device with the app's real services, behind a network and a disk that can fail. */
-export async function startSimulatedDevice(world, account) {
-  const { server, random, model, createId, logEvent } = world;
+export async function startSimulatedDevice(context, account) {
+  const { server, random, model, createId, logEvent } = context;
   const network = await startDeviceNetwork(server);
   const device = createTestDevice(network, { createId });
   const ledger = createSaveLedger(account.id);
-  const playerSteps = createPlayerSteps(world, { device, account, ledger });
+  const playerSteps = createPlayerSteps(context, { device, account, ledger });
   const delayedRequests = [];
   let isKilled = false;
 
@@ -69,8 +69,8 @@ export async function startSimulatedDevice(world, account) {
     writes.forEach((write, index) => {
       const status = response.body[index]?.ok ? 200 : response.body[index]?.status;
       logEvent(`${write.table} ${write.op} ${status}`);
-      world.writeStatuses.actual.push(status);
-      world.writeStatuses.expected.push(model.applyWrite(account.id, write));
+      context.writeStatuses.actual.push(status);
+      context.writeStatuses.expected.push(model.applyWrite(account.id, write));
       ledger.recordDelivery(write, status);
     });
     return response;
@@ -79,7 +79,7 @@ export async function startSimulatedDevice(world, account) {
   network.intercept = (request, forward) => {
     if (request.path.startsWith('/auth/')) return forward();
     if (isKilled) return null;
-    const hasFault = world.areFaultsEnabled && random.nextBoolean(NETWORK_FAULT_PROBABILITY);
+    const hasFault = context.areFaultsEnabled && random.nextBoolean(NETWORK_FAULT_PROBABILITY);
     const faultName = hasFault ? random.pickItem(Object.keys(networkFaults)) : null;
     logEvent(`${request.path} ${faultName ?? 'delivered'}`);
     const intercept = faultName ? networkFaults[faultName] : forwardRequest;

@@ -19,7 +19,7 @@ const COURT_NAMES = ['Riverside Park', 'Eastside Rec Center', 'Lincoln High', 'M
 const UTC_OFFSET_MIN = -480;
 const MAX_DEFAULT_DAY_COUNT = 1800;
 
-export interface HistoryOptions {
+interface HistoryOptions {
   seed: number;
   sessionCount: number;
   /** Every session ends before this instant. */

@@ -5,16 +5,12 @@ export function findLatestCode(messages: { to: string; text: string }[], recipie
   return code;
 }
 
-/** A MailSender that keeps its messages, and rejects while `isFailing` is set. */
+/** A MailSender that keeps its messages. */
 export function createTestMail() {
-  const mail = {
-    messages: [],
-    isFailing: false,
-    async sendMail(message) {
-      if (mail.isFailing) throw new Error(`Cannot deliver to ${message.to}`);
-      mail.messages.push(message);
-    },
-    getLatestCode: (email: string) => findLatestCode(mail.messages, email),
+  const messages = [];
+  return {
+    messages,
+    sendMail: async (message) => void messages.push(message),
+    getLatestCode: (email: string) => findLatestCode(messages, email),
   };
-  return mail;
 }

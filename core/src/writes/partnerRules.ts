@@ -5,7 +5,7 @@ import { RefusalError } from './RefusalError';
 
 export const PARTNER_NAME_TAKEN = 'partner_name_taken';
 
-export interface PartnerWriteContext {
+interface PartnerWriteContext {
   owner: Pick<User, 'email' | 'phone'>;
   /** Whether another live partner of the owner has the same `getNameKey`. */
   isNameTaken: boolean;

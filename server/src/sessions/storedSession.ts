@@ -27,7 +27,7 @@ export function getViewerIds({ players }: StoredSession): string[] {
 }
 
 /** A removed row stays when it holds something that adding the player again must not undo. */
-function outlivesRemoval({ hidden, partnerId, userId }: SessionPlayerRow): boolean {
+function isRetainedAfterRemoval({ hidden, partnerId, userId }: SessionPlayerRow): boolean {
   return hidden || (partnerId === null && userId === null);
 }
 
@@ -44,7 +44,7 @@ function createPlayerRows(
     position,
   }));
   const removedRows = storedPlayers
-    .filter((row) => outlivesRemoval(row) && !players.some(({ id }) => id === row.id))
+    .filter((row) => isRetainedAfterRemoval(row) && !players.some(({ id }) => id === row.id))
     .map((row) => ({ ...row, position: null }));
   return [...currentRows, ...removedRows];
 }

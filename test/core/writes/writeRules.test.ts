@@ -137,19 +137,27 @@ describe('assertAliasAllowed', () => {
     fromPartnerId,
     toPartnerId,
   });
-  const unlinked = (partnerId) => ({ partnerId, userId: null });
+  const buildUnlinkedPlayer = (partnerId) => ({ partnerId, userId: null });
   const baseContext = { fromLinkedUserId: null, toLinkedUserId: null, aliases: [], coPlayers: [] };
 
   it.each([
-    ['two people who never met', { coPlayers: [unlinked('a'), unlinked(null)] }, null],
+    [
+      'two people who never met',
+      { coPlayers: [buildUnlinkedPlayer('a'), buildUnlinkedPlayer(null)] },
+      null,
+    ],
     ['a second person for one target', { aliases: [buildAlias('c', 'b')] }, null],
     ['a linked person', { fromLinkedUserId: 'dana' }, 'alias_linked'],
     ['a target that is joined to another', { aliases: [buildAlias('b', 'c')] }, 'alias_chain'],
     ['a person whom another is joined to', { aliases: [buildAlias('c', 'a')] }, 'alias_chain'],
-    ['a target in the same session', { coPlayers: [unlinked('b')] }, 'alias_same_session'],
+    [
+      'a target in the same session',
+      { coPlayers: [buildUnlinkedPlayer('b')] },
+      'alias_same_session',
+    ],
     [
       'a target in the same session by alias',
-      { aliases: [buildAlias('c', 'b')], coPlayers: [unlinked('c')] },
+      { aliases: [buildAlias('c', 'b')], coPlayers: [buildUnlinkedPlayer('c')] },
       'alias_same_session',
     ],
   ])('judges %s', (_name, context, expectedCode) => {

@@ -7,7 +7,7 @@ import { reconcileWorkout, type ReconcileContext } from './reconcileWorkout';
 import type { SessionChange } from './watchSessionChanges';
 import { loadWorkoutJournal, type WorkoutJournal } from './workoutJournal';
 
-export interface WorkoutReconciler {
+interface WorkoutReconciler {
   addChange: (change: SessionChange) => void;
   /** Resolves with false when a retry is needed, and never rejects. Calls must not overlap. */
   reconcileChanges: () => Promise<boolean>;

@@ -6,7 +6,7 @@ import { createWorkoutReconciler } from './createWorkoutReconciler';
 import { watchSessionChanges } from './watchSessionChanges';
 
 /**
- * Keeps Apple Health in step with the account's sessions. It only observes the store, so a Health
+ * Keeps Apple Health in sync with the account's sessions. It only observes the store, so a Health
  * failure cannot block a save. Returns the function that stops it.
  */
 export function startHealthSync(account: Account, adapters: ServiceAdapters): () => void {

@@ -73,7 +73,7 @@ export class SyncEngine implements SyncController {
   restart(): void {
     this.cancelPendingWork();
     this.failureCount = 0;
-    this.updateStatus({ phase: this.getRestingPhase() });
+    this.updateStatus({ phase: this.getPhaseBetweenCycles() });
     this.requestSync();
   }
 
@@ -116,7 +116,7 @@ export class SyncEngine implements SyncController {
     this.failureCount = 0;
     this.scheduleRepeat();
     const lastSyncedAtMs = this.adapters.clock.getNowMs();
-    this.updateStatus({ phase: this.getRestingPhase(), lastSyncedAtMs });
+    this.updateStatus({ phase: this.getPhaseBetweenCycles(), lastSyncedAtMs });
   }
 
   private recordFailure(error: unknown): void {
@@ -126,7 +126,7 @@ export class SyncEngine implements SyncController {
     this.failureCount += 1;
     this.retryAfterMs = error instanceof ApiError ? error.retryAfterMs : 0;
     this.scheduleRepeat();
-    this.updateStatus({ phase: this.getRestingPhase() });
+    this.updateStatus({ phase: this.getPhaseBetweenCycles() });
   }
 
   private getRepeatDelayMs(): number | null {
@@ -144,7 +144,7 @@ export class SyncEngine implements SyncController {
     return Math.min(retryDelayMs, Math.max(pollIntervalMs, this.retryAfterMs));
   }
 
-  private getRestingPhase(): SyncStatus['phase'] {
+  private getPhaseBetweenCycles(): SyncStatus['phase'] {
     if (!this.adapters.connectivity.isOnline()) return 'offline';
     return this.failureCount > 0 ? 'retrying' : 'idle';
   }

@@ -33,7 +33,7 @@ async function applyPage(store: LocalStore, page: HistoryPage): Promise<void> {
   }
 }
 
-/** Brings the server copy up to date, then forgets the writes acknowledged before this call. */
+/** Brings the server copy up to date, then removes the writes acknowledged before this call. */
 export async function pullChanges(store: LocalStore, fetchPage: FetchPage): Promise<void> {
   let page: HistoryPage;
   do {
