@@ -19,7 +19,10 @@ export function defineAccountDeletionTests(backend) {
     const phone = await signUp(backend);
     const tablet = await signUp(backend, { email: phone.email });
     expect((await phone.request('DELETE', '/me')).status).toBe(204);
-    expect((await tablet.request('GET', '/history')).status).toBe(401);
+    expect(await tablet.request('GET', '/history')).toMatchObject({
+      status: 401,
+      body: { error: 'account_deleted' },
+    });
   });
 
   it('removes the account’s sessions, and aliases of its partners, for others', async () => {

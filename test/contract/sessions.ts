@@ -15,6 +15,11 @@ import { addPartner, createSharedSession, logSession, putRecord, saveRecord } fr
 const setHidden = (client, session, hidden) =>
   saveRecord(client, 'session_players', { sessionId: session.id, hidden });
 
+async function suggestCourt(author) {
+  const suggestion = { name: 'Elm Park', address: '1 Elm St' };
+  return (await author.requestBody('POST', '/courts', suggestion)).court;
+}
+
 export function defineSessionTests(backend) {
   async function startRoundRobin() {
     const alex = await signUp(backend);
@@ -127,26 +132,28 @@ export function defineSessionTests(backend) {
 
   it('names a session after its directory court', async () => {
     const alex = await signUp(backend);
-    const { court } = await alex.requestBody('POST', '/courts', {
-      name: 'Elm Park',
-      address: '1 Elm St',
-    });
+    const court = await suggestCourt(alex);
     await logSession(alex, [], { courtId: court.id, courtText: 'Elm' });
     expect((await alex.pull()).sessions).toMatchObject([
       { courtId: court.id, courtName: 'Elm Park' },
     ]);
   });
 
-  it('keeps a session under its court text when the court is unknown', async () => {
-    const alex = await signUp(backend);
-    await logSession(alex, [], { courtId: randomUUID(), courtText: 'Elm Park' });
-    expect((await alex.pull()).sessions).toMatchObject([{ courtId: null, courtName: 'Elm Park' }]);
-  });
+  it.each(['Elm Park', null])(
+    'refuses a court id that never existed, with the court text %j',
+    async (courtText) => {
+      const alex = await signUp(backend);
+      const session = buildCasualSession(alex.id, [], { courtId: randomUUID(), courtText });
+      expect(await putRecord(alex, 'sessions', session)).toMatchObject({ status: 424 });
+    },
+  );
 
-  it('refuses an unknown court that has no text', async () => {
-    const alex = await signUp(backend);
-    const session = buildCasualSession(alex.id, [], { courtId: randomUUID(), courtText: null });
-    expect(await putRecord(alex, 'sessions', session)).toMatchObject({ status: 424 });
+  it('keeps a session under its court text when the suggestion’s author was deleted', async () => {
+    const [alex, dana] = [await signUp(backend), await signUp(backend)];
+    const court = await suggestCourt(alex);
+    await alex.requestBody('DELETE', '/me');
+    await logSession(dana, [], { courtId: court.id, courtText: 'Elm' });
+    expect((await dana.pull()).sessions).toMatchObject([{ courtId: null, courtName: 'Elm' }]);
   });
 
   it('keeps a session hidden when its creator edits it', async () => {

@@ -19,13 +19,26 @@ describe('a CSV file', () => {
       hasGeneratedName: false,
       address: 'Springfield, MO',
       locality: 'Springfield, MO',
-      regionName: 'Missouri',
+      regionAliases: 'Missouri',
       lat: 37.20912,
       lng: -93.29231,
       courtsCount: 12,
       indoor: 'indoor',
       bookingUrl: 'https://example.com/kitchen',
     });
+  });
+
+  it.each([
+    ['ca', 'Ontario Canada'],
+    ['', null],
+    ['Canada', null],
+  ])('prefers the country %j to the nearest town’s if it is a code', (country, regionAliases) => {
+    // The position is in Detroit, across the border.
+    const row = `Dock,Windsor,ON,${country},42.34,-83.05`;
+
+    expect(parseLines('name,city,region,country,lat,lng', row).venues).toMatchObject([
+      { regionAliases },
+    ]);
   });
 
   it('names an unnamed venue by its street', () => {

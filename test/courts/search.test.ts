@@ -16,6 +16,9 @@ Ozark Yard,,Springfield,MO,37.2,-93.3
 Springfield Road Gym,,Peoria,IL,40.7,-89.65
 Depot Hall,9 Springfield Avenue,Chicago,IL,41.9,-87.7
 Parc Érable,,Montréal,Quebec,45.5,-73.6
+Maple Gym,,London,ON,42.98,-81.25
+Thames Hall,,London,England,51.5,-0.12
+Swan Club,,Perth,WA,-31.95,115.86
 Sân Biển,,Đà Nẵng,Da Nang,16.05,108.2
 河濱匹克球場,,Tainan,Taiwan,23,120.2
 100% Dink,,St. Louis,MO,38.6,-90.2
@@ -86,6 +89,12 @@ describe('a text search', () => {
     ['springfield missouri', 'Ozark Yard'],
     ['MONTREAL', 'Parc Érable'],
     ['Montre\u0301al', 'Parc Érable'],
+    ['Montreal, QC', 'Parc Érable'],
+    ['Montreal, Canada', 'Parc Érable'],
+    ['London, Ontario', 'Maple Gym'],
+    ['London, UK', 'Thames Hall'],
+    ['Perth, Western Australia', 'Swan Club'],
+    ['Chicago, United States', 'Depot Hall'],
     ['da nang', 'Sân Biển'],
     ['匹克球', '河濱匹克球場'],
     ['chic', 'Depot Hall'],
@@ -103,12 +112,18 @@ describe('a text search', () => {
     expect(await searchNames({ q: text })).toEqual([expectedName]);
   });
 
-  it.each(['%', '_', 'S%', '\\', "'; DROP TABLE courts; --", '$lat', 'Springfield, IN'])(
-    'for %j finds nothing',
-    async (text) => {
-      expect(await searchNames({ q: text })).toEqual([]);
-    },
-  );
+  it.each([
+    '%',
+    '_',
+    'S%',
+    '\\',
+    "'; DROP TABLE courts; --",
+    '$lat',
+    'Springfield, IN',
+    'Perth, Washington',
+  ])('for %j finds nothing', async (text) => {
+    expect(await searchNames({ q: text })).toEqual([]);
+  });
 });
 
 describe('a search near a point', () => {

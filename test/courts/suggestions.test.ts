@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { approveCourt, rejectCourt } from '@dinkbook/server/src/courts/reviewSuggestions';
-import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { logSession, saveRecord } from '../contract/scenarios';
+import { overlapActions } from '../server/support/blockCommits';
 import { createPut, signUp } from '../support/apiClient';
 import { buildCasualSession, buildPartner } from '../support/apiClientPayloads';
 import { startTestServer } from '../support/testServer';
@@ -40,12 +42,6 @@ async function importCourt(sourceId, name) {
   const row = `${sourceId},${name},Peoria,IL,40.7,-89.6`;
   await importCsv(server.database, `source_id,name,city,region,lat,lng\n${row}`);
   return (await searchCourts(author, name))[0];
-}
-
-function waitForBlockedQuery() {
-  const sql = `SELECT pid FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  return vi.waitUntil(() => server.database.sequelize.query(sql, { plain: true }), 20_000);
 }
 
 /** Has `author` log a session with `otherPlayer`, and returns the latter's cursor after it. */
@@ -118,6 +114,15 @@ describe('a suggestion', () => {
     ]);
   });
 
+  it('is still found by its state’s name after an import has matched it', async () => {
+    const { id, name } = await suggestCourt();
+    await approveCourt(server.database, id, { lat: 39.7, lng: -89.7 });
+
+    await importCsv(server.database, 'name,lat,lng,courts_count\n,39.7,-89.7,4');
+
+    expect(await searchCourts(author, `${name} Illinois`)).toMatchObject([{ id, courtsCount: 4 }]);
+  });
+
   it('cannot be rejected once it is approved', async () => {
     const { id } = await suggestCourt();
     await approveCourt(server.database, id, SPRINGFIELD);
@@ -166,19 +171,36 @@ describe('a session at a directory court', () => {
     ]);
   });
 
-  it('is sent again when it moves to the court while an import renames it', async () => {
-    const { sequelize, Session } = server.database;
-    const { id } = await importCourt('dock', 'Old Dock');
-    const cursor = await logSharedSession(null);
-    const transaction = await sequelize.transaction();
-    await Session.update({ courtId: id }, { where: { creatorId: author.id }, transaction });
+  it('is accepted with its court text when it arrives after the court was rejected', async () => {
+    const { id, name } = await suggestCourt();
+    await rejectCourt(server.database, id);
 
-    await Promise.all([
-      importCourt('dock', 'New Dock'),
-      waitForBlockedQuery().finally(() => transaction.commit()),
+    await logSession(author, [], { courtId: id, courtText: name });
+
+    expect((await author.pull()).sessions).toMatchObject([{ courtId: null, courtName: name }]);
+  });
+
+  it('gets the new name when it is saved while an import renames the court', async () => {
+    const { id } = await importCourt('dock', 'Old Dock');
+
+    await overlapActions(server.databaseUrl, [
+      () => logSession(author, [], { courtId: id, courtText: 'Old Dock' }),
+      () => importCourt('dock', 'New Dock'),
     ]);
 
-    expect((await otherPlayer.pull(cursor)).sessions).toMatchObject([{ courtName: 'New Dock' }]);
+    expect((await author.pull()).sessions).toMatchObject([{ courtText: 'New Dock' }]);
+  });
+
+  it('keeps the new name when a player hides it while an import renames the court', async () => {
+    const { id } = await importCourt('pier', 'Old Pier');
+    const session = await logSession(author, [], { courtId: id, courtText: 'Old Pier' });
+
+    await overlapActions(server.databaseUrl, [
+      () => importCourt('pier', 'New Pier'),
+      () => saveRecord(author, 'session_players', { sessionId: session.id, hidden: true }),
+    ]);
+
+    expect((await author.pull()).sessions).toMatchObject([{ courtText: 'New Pier', hidden: true }]);
   });
 
   it('keeps an approved court when its author deletes their account', async () => {

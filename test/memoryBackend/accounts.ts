@@ -88,6 +88,10 @@ export function deleteUser(store, userId) {
       payload: session,
     });
   }
+  for (const { id, status, addedBy } of store.courts) {
+    if (status === 'pending' && addedBy === userId) store.deletedCourtIds.add(id);
+  }
+  store.courts = store.courts.filter(({ id }) => !store.deletedCourtIds.has(id));
   deleteValues(store.partners, (partner) => partner.ownerId === userId);
   deleteValues(
     store.aliases,

@@ -11,8 +11,6 @@ import {
 import { Router } from 'express';
 import { distance } from 'geokdbush';
 
-import { findVisibleCourts } from './store';
-
 export function createCourtRoutes(store) {
   const router = Router();
 
@@ -20,7 +18,8 @@ export function createCourtRoutes(store) {
     const { q = '', lat, lng, radius = DEFAULT_COURT_RADIUS_KM } = query;
     const hasPoint = lat !== undefined && lng !== undefined;
     if (!q && !hasPoint) throw createInvalidInputError('q, or lat and lng, must be set');
-    const courts = findVisibleCourts(store, response.locals.caller.id)
+    const courts = store.courts
+      .filter((court) => court.status === 'approved' || court.addedBy === response.locals.caller.id)
       .filter((court) => getNameKey(`${court.name} ${court.address}`).includes(getNameKey(q)))
       .filter((court) => !hasPoint || court.lat !== null)
       .map(({ addedBy: _, ...court }) => ({

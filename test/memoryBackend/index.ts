@@ -3,7 +3,10 @@ import { parseCode, parseContact, parseEmail } from '@dinkbook/server/src/accoun
 import { toUserRecord } from '@dinkbook/server/src/accounts/userRecord';
 import { getBearerToken } from '@dinkbook/server/src/http/authenticate';
 import { createErrorHandler, refuseUnknownRoute } from '@dinkbook/server/src/http/errorHandler';
-import { createUnauthorizedError } from '@dinkbook/server/src/http/errors';
+import {
+  createAccountDeletedError,
+  createUnauthorizedError,
+} from '@dinkbook/server/src/http/errors';
 import { createLogger } from '@dinkbook/server/src/logger';
 import express from 'express';
 
@@ -26,9 +29,10 @@ export async function startMemoryBackend({ clock = createManualClock(), courts =
   const { injectFaults, failRequests, delayRequests } = createFaultInjector(clock);
 
   function authenticateRequest(request) {
-    const user = store.users.get(store.userIdsByToken.get(getBearerToken(request)));
-    if (!user) throw createUnauthorizedError();
-    return user;
+    const userId = store.userIdsByToken.get(getBearerToken(request));
+    if (!userId) throw createUnauthorizedError();
+    if (!store.users.has(userId)) throw createAccountDeletedError();
+    return store.users.get(userId);
   }
 
   const app = express().use(express.json({ limit: '4mb' }), injectFaults);

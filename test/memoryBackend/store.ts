@@ -10,6 +10,7 @@ export function createStore(courts) {
     partners: new Map(),
     sessions: new Map(),
     deletedSessionIds: new Set(),
+    deletedCourtIds: new Set(),
     nestedKeys: new Set(),
     aliases: new Map(),
     deletedAliasIds: new Set(),
@@ -24,9 +25,6 @@ export function deleteValues(map, predicate) {
 
 export const findVisibleSessions = (store, userId) =>
   selectValues(store.sessions, (stored) => getViewerIds(stored).includes(userId));
-
-export const findVisibleCourts = (store, userId) =>
-  store.courts.filter((court) => court.status === 'approved' || court.addedBy === userId);
 
 export const getPlayerRows = (store) =>
   [...store.sessions.values()].flatMap(({ players }) => players);

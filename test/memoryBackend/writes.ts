@@ -13,7 +13,6 @@ import { parseWrites, toRefusal } from '@dinkbook/server/src/sync/parseWrites';
 
 import {
   deleteValues,
-  findVisibleCourts,
   findVisibleSessions,
   getVerifiedContacts,
   savePartner,
@@ -40,12 +39,12 @@ function writePartner(store, caller, write, now) {
   if (partner.deletedAt) deleteValues(store.aliases, (alias) => alias.toPartnerId === partner.id);
 }
 
-function writeSession(store, caller, write, now) {
-  applySessionWrite(
-    { ...store, courts: indexById(findVisibleCourts(store, caller.id)) },
-    write,
-    now,
-  );
+function writeSession(store, _caller, write, now) {
+  const courts = store.courts.map(({ id, status, addedBy }) => ({
+    id,
+    ownerId: status === 'pending' ? addedBy : null,
+  }));
+  applySessionWrite({ ...store, courts: indexById(courts) }, write, now);
 }
 
 function writeAlias(store, { id: ownerId }, { op, payload }) {

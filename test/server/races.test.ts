@@ -13,7 +13,7 @@ import {
 import { createEmail, createPut, signUp } from '../support/apiClient';
 import { buildCasualSession, buildPartner } from '../support/apiClientPayloads';
 import { startTestServer } from '../support/testServer';
-import { blockCommits } from './support/blockCommits';
+import { overlapActions } from './support/blockCommits';
 
 describe('concurrent transactions', () => {
   let server;
@@ -22,21 +22,12 @@ describe('concurrent transactions', () => {
   });
   afterAll(() => server.stop());
 
-  /** Starts each action while those before it have done their work and not yet committed. */
-  async function overlapActions(actions) {
-    const block = await blockCommits(server.databaseUrl);
-    const results = [];
-    for (const action of actions) {
-      results.push(action());
-      await block.waitForBlocked(results.length);
-    }
-    await block.release();
-    return Promise.all(results);
-  }
-
   describe.each([
-    ['the write first', (actions) => overlapActions(actions)],
-    ['the write last', async (actions) => (await overlapActions(actions.toReversed())).reverse()],
+    ['the write first', (actions) => overlapActions(server.databaseUrl, actions)],
+    [
+      'the write last',
+      async (actions) => (await overlapActions(server.databaseUrl, actions.toReversed())).reverse(),
+    ],
   ])('with %s', (_order, runActions) => {
     it('credit a session that is logged while its partner signs up', async () => {
       const alex = await signUp(server);
@@ -89,7 +80,7 @@ describe('concurrent transactions', () => {
   it('answer 401 to a write that waited for the deletion of its account', async () => {
     const { dana } = await createSharedSession(server);
     const write = createPut('sessions', buildCasualSession(dana.id));
-    const responses = await overlapActions([
+    const responses = await overlapActions(server.databaseUrl, [
       () => dana.request('DELETE', '/me'),
       () => dana.request('POST', '/sync', [write]),
     ]);
@@ -103,6 +94,7 @@ describe('concurrent transactions', () => {
     const id = crypto.randomUUID();
     const clients = [await signUp(server), await signUp(server)];
     const results = await overlapActions(
+      server.databaseUrl,
       clients.map((client) => () => putRecord(client, table, buildPayload(client, id))),
     );
     expect(results).toMatchObject([{ ok: true }, { status: 403 }]);

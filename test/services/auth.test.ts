@@ -5,10 +5,15 @@ import { describe, expect, it } from 'vitest';
 
 import { createEmail, signUp } from '../support/apiClient';
 import { createPhone } from '../support/apiClientPayloads';
-import { dropRequest } from '../support/testDeviceNetwork';
+import { dropRequest, dropResponse } from '../support/testDeviceNetwork';
 import { getIds, logSession, savePartner, setUpServer, waitUntil } from './harness';
 
 const { getServer, createDevice, createSignedInDevice } = setUpServer();
+
+async function syncUntilSignedOut(device) {
+  await device.account.sync.syncNow();
+  await waitUntil(() => device.auth.getSnapshot().status === 'signedOut');
+}
 
 describe('signing in', () => {
   it('rejects an expired code with the server’s message', async () => {
@@ -88,8 +93,7 @@ describe('a 401', () => {
     const device = await createSignedInDevice();
     const sessions = [await logSession(device), await logSession(device), await logSession(device)];
     await device.api.requestBody('POST', '/auth/sign-out');
-    await device.account.sync.syncNow();
-    await waitUntil(() => device.auth.getSnapshot().status === 'signedOut');
+    await syncUntilSignedOut(device);
     return { device, sessions };
   }
 
@@ -187,6 +191,41 @@ describe('deleting the account', () => {
 
     expect([...device.storage.items.keys()]).toEqual([]);
     expect((await device.api.request('GET', '/history')).status).toBe(401);
+  });
+
+  async function deleteWithLostResponse() {
+    const device = await createSignedInDevice();
+    await logSession(device);
+    device.network.interceptOnce('/me', dropResponse);
+    await expect(device.auth.deleteAccount()).rejects.toThrow(NetworkError);
+    return device;
+  }
+
+  it('clears the device at the next sync when the response was lost', async () => {
+    const device = await deleteWithLostResponse();
+    await device.launch();
+
+    await syncUntilSignedOut(device);
+
+    expect([...device.storage.items.keys()]).toEqual([]);
+  });
+
+  it('succeeds when it is repeated after a lost response', async () => {
+    const device = await deleteWithLostResponse();
+
+    await device.auth.deleteAccount();
+
+    expect([...device.storage.items.keys()]).toEqual([]);
+  });
+
+  it('clears the account’s other device at its next sync', async () => {
+    const phone = await createSignedInDevice();
+    const tablet = await createSignedInDevice({ email: phone.email });
+    await phone.auth.deleteAccount();
+
+    await syncUntilSignedOut(tablet);
+
+    expect([...tablet.storage.items.keys()]).toEqual([]);
   });
 
   it('keeps everything when the server cannot be reached', async () => {

@@ -33,3 +33,6 @@ export function createMissingRecordError(recordName: string, field: string): Ref
 
 /** The error code of `/history` for a cursor that it cannot continue from. */
 export const INVALID_CURSOR = 'invalid_cursor';
+
+/** The error code of a 401 for a token whose account has been deleted. */
+export const ACCOUNT_DELETED = 'account_deleted';

@@ -1,4 +1,4 @@
-import type { SignInResponse } from '@dinkbook/core';
+import { ACCOUNT_DELETED, type SignInResponse } from '@dinkbook/core';
 
 import type { ServiceAdapters } from '../platform/adapters';
 import { createAccountApi } from './api/createAccountApi';
@@ -6,17 +6,21 @@ import { createSignInApi } from './api/createSignInApi';
 import {
   beginSignOut,
   completeSignOut,
-  forgetSignIn,
   loadSignIn,
+  removeSignIn,
   saveSignIn,
 } from './auth/signInRecord';
 import { startAccount, type RunningAccount } from './auth/startAccount';
 import { createObservable } from './createObservable';
 import { createTaskQueue } from './createTaskQueue';
-import { ignoreError, StoreFormatError } from './errors';
+import { ApiError, ignoreError, StoreFormatError } from './errors';
 import { getWorkoutJournalKey } from './health/workoutJournal';
 import { openLocalStore, type LocalStore } from './store/openLocalStore';
 import type { AuthController, AuthState } from './types';
+
+function isAccountDeletedError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === ACCOUNT_DELETED;
+}
 
 export function createAuthController(adapters: ServiceAdapters): AuthController {
   const signInApi = createSignInApi(adapters.apiUrl);
@@ -25,20 +29,33 @@ export function createAuthController(adapters: ServiceAdapters): AuthController 
   let running: RunningAccount | null = null;
 
   function activateAccount(store: LocalStore, token: string): void {
-    const onTokenRejected = () => void enqueueTransition(() => closeRejectedAccount(started));
+    const onTokenRejected = (error: ApiError) =>
+      void enqueueTransition(() => closeRejectedAccount(started, error));
     const api = createAccountApi(adapters.apiUrl, { token, onTokenRejected });
     const started = startAccount(adapters, store, api);
     running = started;
     publish({ status: 'signedIn', account: started.account });
   }
 
-  /** Keeps the store and the queue for the account's next sign-in. */
-  async function closeRejectedAccount(rejected: RunningAccount): Promise<void> {
-    if (rejected !== running) return;
+  /** The account is gone whatever the disk does, so a failed storage call stops no later step. */
+  async function clearDeletedAccount({ account, stopAccount }: RunningAccount): Promise<void> {
+    const { user } = account.store.getSnapshot();
     running = null;
-    await rejected.stop();
-    // If this fails, the next launch meets the same 401.
-    await forgetSignIn(adapters).catch(ignoreError);
+    await stopAccount();
+    await adapters.storage.removeItems([getWorkoutJournalKey(user.id)]).catch(ignoreError);
+    await beginSignOut(adapters, user).catch(ignoreError);
+    await completeSignOut(adapters, user).catch(ignoreError);
+    publish({ status: 'signedOut', wasTokenRejected: false });
+  }
+
+  /** Keeps the store and the queue for the account's next sign-in, if it can have one. */
+  async function closeRejectedAccount(rejected: RunningAccount, error: ApiError): Promise<void> {
+    if (rejected !== running) return;
+    if (isAccountDeletedError(error)) return clearDeletedAccount(rejected);
+    running = null;
+    await rejected.stopAccount();
+    // If this fails, the next launch receives the same 401.
+    await removeSignIn(adapters).catch(ignoreError);
     publish({ status: 'signedOut', wasTokenRejected: true });
   }
 
@@ -65,30 +82,27 @@ export function createAuthController(adapters: ServiceAdapters): AuthController 
     activateAccount(store, token);
   }
 
-  async function clearAccount({ account, stop }: RunningAccount): Promise<void> {
+  async function signOut(): Promise<void> {
+    if (!running) return;
+    const { account, api, stopAccount } = running;
     const { user } = account.store.getSnapshot();
     await beginSignOut(adapters, user);
     running = null;
-    await stop();
+    await stopAccount();
     // If this fails, the next launch or sign-in completes it.
     await completeSignOut(adapters, user).catch(ignoreError);
     publish({ status: 'signedOut', wasTokenRejected: false });
-  }
-
-  async function signOut(): Promise<void> {
-    if (!running) return;
-    const { api } = running;
-    await clearAccount(running);
     // Signing out works offline, so it does not wait for the server.
     api.revokeToken().catch(ignoreError);
   }
 
   async function deleteAccount(): Promise<void> {
     if (!running) return;
-    await running.api.deleteAccount();
-    const journalKey = getWorkoutJournalKey(running.account.store.getSnapshot().user.id);
-    await clearAccount(running);
-    await adapters.storage.removeItems([journalKey]).catch(ignoreError);
+    await running.api.deleteAccount().catch((error: unknown) => {
+      // An earlier request, whose response was lost, can have deleted it already.
+      if (!isAccountDeletedError(error)) throw error;
+    });
+    await clearDeletedAccount(running);
   }
 
   return {

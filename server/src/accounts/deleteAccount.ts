@@ -1,8 +1,9 @@
 import { DEFAULT_VIEWER_STATE, NO_LINK } from '@dinkbook/core';
 import { Op } from 'sequelize';
 
-import { findRows } from '../db/rows';
+import { deletePendingCourts } from '../courts/deletePendingCourts';
 import { acquireAdvisoryLock } from '../db/queries';
+import { findRows } from '../db/rows';
 import type { ServerDependencies } from '../dependencies';
 import { describeError } from '../logger';
 import { deleteAliases } from '../partners/aliasWriter';
@@ -56,7 +57,7 @@ export async function deleteAccount(
     await lockAccounts(scope, [userId], await findLinkingOwnerIds(scope, [userId]));
     await removeFromSessions(scope, userId);
     await removeFromPartners(scope, userId);
-    await database.Court.destroy({ where: { addedBy: userId, status: 'pending' }, transaction });
+    await deletePendingCourts(scope, { addedBy: userId });
     const user = await database.User.findByPk(userId, { rejectOnEmpty: true, transaction });
     await user.destroy({ transaction });
     return user;

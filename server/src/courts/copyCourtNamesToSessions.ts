@@ -1,6 +1,5 @@
-import { acquireAdvisoryLock, queryRows, type TransactionScope } from '../db/queries';
-
-const LOCK_COURTS_SQL = 'SELECT id FROM courts WHERE id = ANY($courtIds) FOR UPDATE';
+import { queryRows } from '../db/queries';
+import { findSessionChanges, type ChangeScope } from '../sync/changes';
 
 const COPY_NAMES_SQL = `
   UPDATE sessions SET court_text = courts.name
@@ -8,16 +7,15 @@ const COPY_NAMES_SQL = `
   WHERE courts.id = sessions.court_id AND courts.id = ANY($courtIds)
   RETURNING sessions.id`;
 
-/** Sets `court_text` of the sessions at these courts to the court's name, and returns their ids. */
+/**
+ * Sets `court_text` of the sessions at `courtIds` to the court's name. Any account can own such a
+ * session or be about to save one, so the caller must have called `lockAllAccounts`.
+ */
 export async function copyCourtNamesToSessions(
-  scope: TransactionScope,
+  scope: ChangeScope,
   courtIds: string[],
-): Promise<string[]> {
-  if (courtIds.length === 0) return [];
-  // Until the commit, the first lock keeps a new link from adding a viewer, and the second, which
-  // conflicts with foreign key checks, keeps a write from adding a session at these courts.
-  await acquireAdvisoryLock(scope, 'links', 'exclusive');
-  await queryRows(scope, LOCK_COURTS_SQL, { courtIds });
+): Promise<void> {
   const sessions = await queryRows<{ id: string }>(scope, COPY_NAMES_SQL, { courtIds });
-  return sessions.map((session) => session.id);
+  const sessionIds = sessions.map((session) => session.id);
+  scope.addChanges(await findSessionChanges(scope, sessionIds));
 }

@@ -1,11 +1,14 @@
 import type { Database } from '../db/database';
 import type { CourtRow } from '../db/models/courts';
 import { runTransaction, type TransactionScope } from '../db/queries';
-import { recordSessionChanges } from '../sync/changes';
+import { runChangeTransaction } from '../sync/changes';
+import { lockAllAccounts } from '../sync/locks';
 import { CommandError } from './CommandError';
 import type { Coordinates } from './coordinates';
 import { copyCourtNamesToSessions } from './copyCourtNamesToSessions';
-import { buildLocalityColumns, findNearestTown, MAX_TOWN_DISTANCE_KM } from './gazetteer';
+import { deletePendingCourts } from './deletePendingCourts';
+import { findNearestTown, MAX_TOWN_DISTANCE_KM } from './gazetteer';
+import { buildLocalityColumns } from './localityColumns';
 import { buildSearchColumns } from './searchKeys';
 
 export function listPendingCourts(database: Database): Promise<CourtRow[]> {
@@ -28,13 +31,13 @@ export async function approveCourt(
   if (!town) {
     throw new CommandError(`No town is within ${MAX_TOWN_DISTANCE_KM} km of ${lat}, ${lng}.`);
   }
-  const { locality, regionName } = buildLocalityColumns(town);
+  const localityColumns = buildLocalityColumns(town);
   return runTransaction(database, async (scope) => {
     const court = await lockPendingCourt(scope, courtId);
     const { name, address } = court;
-    const searchColumns = buildSearchColumns({ name, address, locality, regionName });
+    const searchColumns = buildSearchColumns({ name, address, ...localityColumns });
     return court.update(
-      { ...searchColumns, status: 'approved', lat, lng, locality },
+      { ...localityColumns, ...searchColumns, status: 'approved', lat, lng },
       { transaction: scope.transaction },
     );
   });
@@ -42,11 +45,11 @@ export async function approveCourt(
 
 /** Deletes the suggestion. Sessions logged there keep its name as free text. */
 export function rejectCourt(database: Database, courtId: string): Promise<CourtRow> {
-  return runTransaction(database, async (scope) => {
-    const sessionIds = await copyCourtNamesToSessions(scope, [courtId]);
+  return runChangeTransaction(database, async (scope) => {
+    await lockAllAccounts(scope);
     const court = await lockPendingCourt(scope, courtId);
-    await court.destroy({ transaction: scope.transaction });
-    await recordSessionChanges(scope, sessionIds);
+    await copyCourtNamesToSessions(scope, [courtId]);
+    await deletePendingCourts(scope, { id: courtId });
     return court;
   });
 }

@@ -21,7 +21,7 @@ type CourtCondition = WhereOptions<CourtRow>;
 const EARTH_RADIUS_KM = 6371;
 
 /** As in "pickleball courts in Austin". A final "in" is kept, because it abbreviates Indiana. */
-const STOP_WORD_PATTERN = /\b(pickleball|courts?|usa|(in|near)(?= ))\b/g;
+const STOP_WORD_PATTERN = /\b(pickleball|courts?|usa?|united states|(in|near)(?= ))\b/g;
 
 const WIRE_ATTRIBUTES: (keyof Court)[] = [
   'id',

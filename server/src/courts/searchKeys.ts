@@ -61,11 +61,11 @@ function listSynonyms(word: string): string[] {
   return SYNONYM_GROUPS.filter((group) => group.includes(word)).flat();
 }
 
-type SearchableCourt = Pick<CourtRow, 'name' | 'address' | 'locality' | 'regionName'>;
+type SearchableCourt = Pick<CourtRow, 'name' | 'address' | 'locality' | 'regionAliases'>;
 
 export function buildSearchColumns(court: SearchableCourt): CourtSearchColumns {
-  const { name, address, locality, regionName } = court;
-  const words = splitSearchWords([name, address, locality, regionName].join(' '));
+  const { name, address, locality, regionAliases } = court;
+  const words = splitSearchWords([name, address, locality, regionAliases].join(' '));
   return {
     nameKey: getSearchKey(name),
     localityKey: getSearchKey(locality ?? ''),

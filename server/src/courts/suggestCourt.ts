@@ -4,7 +4,7 @@ import type { Court, CourtSuggestion } from '@dinkbook/core';
 
 import type { Database } from '../db/database';
 import { runTransaction } from '../db/queries';
-import { createUnauthorizedError } from '../http/errors';
+import { lockAccounts } from '../sync/locks';
 import { buildSearchColumns } from './searchKeys';
 
 /** Stores a pending court. A repeat of the same suggestion, as after a lost reply, adds nothing. */
@@ -20,11 +20,10 @@ export function suggestCourt(
     courtsCount: null,
     status: 'pending' as const,
   };
-  return runTransaction(database, async ({ transaction }) => {
+  return runTransaction(database, async (scope) => {
+    const { transaction } = scope;
     // The lock serializes this author's suggestions with each other and with account deletion.
-    const lock = transaction.LOCK.NO_KEY_UPDATE;
-    const author = await database.User.findByPk(authorId, { transaction, lock });
-    if (!author) throw createUnauthorizedError();
+    await lockAccounts(scope, [authorId], []);
 
     const row = { ...fields, addedBy: authorId };
     const storedCourt = await database.Court.findOne({ where: row, transaction });
@@ -34,7 +33,7 @@ export function suggestCourt(
     await database.Court.create(
       {
         ...row,
-        ...buildSearchColumns({ ...suggestion, locality: null, regionName: null }),
+        ...buildSearchColumns({ ...suggestion, locality: null, regionAliases: null }),
         id,
         sourceIds: [`suggestion:${id}`],
         hasGeneratedName: false,

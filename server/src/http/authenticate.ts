@@ -5,7 +5,7 @@ import { createBatcher } from '../db/createBatcher';
 import type { Database } from '../db/database';
 import type { UserProfile } from '../db/models/accounts';
 import { queryRows } from '../db/queries';
-import { createUnauthorizedError } from './errors';
+import { createAccountDeletedError, createUnauthorizedError } from './errors';
 
 export interface Caller extends UserProfile {
   tokenHash: string;
@@ -34,9 +34,12 @@ export function createAuthenticator(database: Database) {
 
   return async function authenticateRequest(request: Request): Promise<Caller> {
     const token = getBearerToken(request);
-    const caller = token && (await findCaller(hashSecret(token)));
-    if (!caller) throw createUnauthorizedError();
-    return caller;
+    if (!token) throw createUnauthorizedError();
+    const tokenHash = hashSecret(token);
+    const caller = await findCaller(tokenHash);
+    if (caller) return caller;
+    const storedToken = await database.AuthToken.findByPk(tokenHash);
+    throw storedToken?.userId === null ? createAccountDeletedError() : createUnauthorizedError();
   };
 }
 

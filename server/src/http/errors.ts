@@ -1,4 +1,4 @@
-import { RefusalError, type ErrorBody } from '@dinkbook/core';
+import { ACCOUNT_DELETED, RefusalError, type ErrorBody } from '@dinkbook/core';
 
 /** A failure after which the same request can succeed. It is answered with `Retry-After`. */
 export class RetryableError extends Error {
@@ -17,4 +17,9 @@ export class RetryableError extends Error {
 
 export function createUnauthorizedError(): RefusalError {
   return new RefusalError({ status: 401, error: 'unauthorized', message: 'Sign in to continue.' });
+}
+
+export function createAccountDeletedError(): RefusalError {
+  const message = 'This account has been deleted.';
+  return new RefusalError({ status: 401, error: ACCOUNT_DELETED, message });
 }

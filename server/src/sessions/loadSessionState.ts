@@ -5,7 +5,15 @@ import { findStoredSessions } from './sessionQueries';
 import { getSessionId, type SessionState, type SessionWrite } from './sessionState';
 
 interface Reference {
-  kind: 'session' | 'tombstone' | 'court' | 'partner' | 'player' | 'roundRobin' | 'match';
+  kind:
+    | 'session'
+    | 'deletedSession'
+    | 'court'
+    | 'deletedCourt'
+    | 'partner'
+    | 'player'
+    | 'roundRobin'
+    | 'match';
   id: string;
   ownerId: string | null;
   linkedUserId: string | null;
@@ -16,7 +24,9 @@ const REFERENCES_SQL = `
     FROM partners WHERE id = ANY($partnerIds)
   UNION ALL SELECT 'court', id, CASE status WHEN 'pending' THEN added_by END, NULL
     FROM courts WHERE id = ANY($courtIds)
-  UNION ALL SELECT 'tombstone', record_id, NULL, NULL
+  UNION ALL SELECT 'deletedCourt', record_id, NULL, NULL
+    FROM tombstones WHERE record_id = ANY($courtIds) AND table_name = 'courts'
+  UNION ALL SELECT 'deletedSession', record_id, NULL, NULL
     FROM tombstones WHERE record_id = ANY($sessionIds) AND table_name = 'sessions'
   UNION ALL SELECT 'session', id, NULL, NULL FROM sessions WHERE id = ANY($sessionIds)
   UNION ALL SELECT 'player', id, NULL, NULL FROM session_players WHERE id = ANY($playerIds)
@@ -47,11 +57,12 @@ export async function loadSessionState(
   const selectIds = (kind: Reference['kind']) => selectReferences(kind).map(({ id }) => id);
   return {
     sessions: await findStoredSessions(scope, selectIds('session')),
-    deletedSessionIds: new Set(selectIds('tombstone')),
+    deletedSessionIds: new Set(selectIds('deletedSession')),
     nestedKeys: new Set(
       selectReferences('player', 'roundRobin', 'match').map(({ kind, id }) => `${kind}:${id}`),
     ),
     courts: indexById(selectReferences('court')),
+    deletedCourtIds: new Set(selectIds('deletedCourt')),
     partners: indexById(selectReferences('partner')),
   };
 }

@@ -18,6 +18,7 @@ export interface SessionState {
   nestedKeys: Set<string>;
   /** `ownerId` is set while a court is pending, and so visible to its author alone. */
   courts: ReadonlyMap<string, { ownerId: string | null }>;
+  deletedCourtIds: ReadonlySet<string>;
   /** Deleted partners included. */
   partners: ReadonlyMap<string, { ownerId: string | null; linkedUserId: string | null }>;
 }
@@ -35,7 +36,10 @@ function getNestedKeys(stored: StoredSession | undefined): string[] {
   ];
 }
 
-/** A suggested court can be rejected while a session waits offline. Its name is then enough. */
+/**
+ * A client can hold the id of a suggestion that was deleted since, or that it received in another
+ * account's session. Such a session is stored with `courtText` alone.
+ */
 function resolveCourt(
   state: SessionState,
   payload: SessionPayload,
@@ -44,7 +48,8 @@ function resolveCourt(
   if (!payload.courtId) return payload;
   const court = state.courts.get(payload.courtId);
   if (court && (!court.ownerId || court.ownerId === callerId)) return payload;
-  if (!payload.courtText) throw createMissingRecordError('court', 'courtId');
+  const isKnownId = court !== undefined || state.deletedCourtIds.has(payload.courtId);
+  if (!isKnownId || !payload.courtText) throw createMissingRecordError('court', 'courtId');
   return { ...payload, courtId: null };
 }
 

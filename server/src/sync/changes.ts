@@ -49,14 +49,6 @@ export function findSessionChanges(scope: TransactionScope, sessionIds: readonly
   return queryRows<Change>(scope, SESSION_VIEWERS_SQL, { sessionIds });
 }
 
-/** Must be the last statement of its transaction, because counters are the last locks taken. */
-export async function recordSessionChanges(
-  scope: TransactionScope,
-  sessionIds: readonly string[],
-): Promise<void> {
-  await saveChanges(scope, await findSessionChanges(scope, sessionIds));
-}
-
 /** Like `runTransaction`, and saves the added changes in one statement before the commit. */
 export function runChangeTransaction<Result>(
   database: Database,

@@ -1,11 +1,10 @@
-import type { DeletableTable } from '@dinkbook/core';
-
+import type { TombstoneRow } from '../db/models/sync';
 import type { TransactionScope } from '../db/queries';
 
-/** Makes a delete final: a later put with one of `recordIds` is refused. */
+/** Lets a later write distinguish the deleted `recordIds` from ids that never existed. */
 export async function saveTombstones(
   { database, transaction }: TransactionScope,
-  tableName: DeletableTable,
+  tableName: TombstoneRow['tableName'],
   recordIds: readonly string[],
 ): Promise<void> {
   const tombstones = recordIds.map((recordId) => ({ tableName, recordId }));

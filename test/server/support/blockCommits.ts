@@ -23,3 +23,15 @@ export async function blockCommits(databaseUrl: string) {
     release: () => client.end(),
   };
 }
+
+/** Starts each action while those before it have done their work and not yet committed. */
+export async function overlapActions(databaseUrl: string, actions) {
+  const block = await blockCommits(databaseUrl);
+  const results = [];
+  for (const action of actions) {
+    results.push(action());
+    await block.waitForBlocked(results.length);
+  }
+  await block.release();
+  return Promise.all(results);
+}

@@ -1,4 +1,4 @@
-import { SECOND_MS, type ErrorBody } from '@dinkbook/core';
+import { isObject, SECOND_MS, type ErrorBody } from '@dinkbook/core';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { ApiError, NetworkError } from '../errors';
@@ -8,15 +8,11 @@ const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
 export interface Authorization {
   token: string;
   /** Called when the server answers a request with 401. */
-  onTokenRejected: () => void;
+  onTokenRejected: (error: ApiError) => void;
 }
 
 /** Resolves with the response body. Rejects with an ApiError or a NetworkError. */
 type SendRequest = <Body = void>(config: AxiosRequestConfig) => Promise<Body>;
-
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
-}
 
 function isErrorBody(body: unknown): body is ErrorBody {
   return isObject(body) && typeof body.error === 'string' && typeof body.message === 'string';
@@ -47,7 +43,7 @@ export function createRequestSender(apiUrl: string, authorization?: Authorizatio
     });
     if (isSuccess(response)) return response.data;
     const error = createResponseError(response);
-    if (error instanceof ApiError && error.status === 401) authorization?.onTokenRejected();
+    if (error instanceof ApiError && error.status === 401) authorization?.onTokenRejected(error);
     throw error;
   };
 }

@@ -23,7 +23,7 @@ function writeRecord({ storage }: SignInAdapters, record: SignInRecord): Promise
 }
 
 /** Removes the token and its record, and keeps the account's store. */
-export async function forgetSignIn({ storage, tokenStore }: SignInAdapters): Promise<void> {
+export async function removeSignIn({ storage, tokenStore }: SignInAdapters): Promise<void> {
   await guardStorageCall(storage.removeItems([SIGN_IN_KEY]));
   await guardStorageCall(tokenStore.clearToken());
 }
@@ -37,7 +37,7 @@ export async function loadSignIn(adapters: SignInAdapters) {
   const record = parseStoredJson<SignInRecord>(recordJson);
   if (record && token && !record.isSigningOut) return { token, user: record.user };
   if (record?.isSigningOut) await completeSignOut(adapters, record.user);
-  else if (record || token) await forgetSignIn(adapters);
+  else if (record || token) await removeSignIn(adapters);
   return null;
 }
 
@@ -54,5 +54,5 @@ export function beginSignOut(adapters: SignInAdapters, user: User): Promise<void
 
 export async function completeSignOut(adapters: SignInAdapters, user: User): Promise<void> {
   await removeLocalStore(adapters.storage, user.id);
-  await forgetSignIn(adapters);
+  await removeSignIn(adapters);
 }

@@ -14,7 +14,7 @@ export interface RunningAccount {
   account: Account;
   api: AccountApi;
   /** Completes the actions already called. Once it resolves, the account stores nothing more. */
-  stop: () => Promise<void>;
+  stopAccount: () => Promise<void>;
 }
 
 function createRequests(store: LocalStore, api: AccountApi, engine: SyncEngine): AccountRequests {
@@ -57,7 +57,7 @@ export function startAccount(
   const unsubscribeFromTriggers = subscribeToSyncTriggers(engine, adapters);
   const stopHealthSync = startHealthSync(account, adapters);
 
-  async function stop(): Promise<void> {
+  async function stopAccount(): Promise<void> {
     stopHealthSync();
     unsubscribeFromTriggers();
     await engine.stop();
@@ -66,5 +66,5 @@ export function startAccount(
     });
   }
 
-  return { account, api, stop };
+  return { account, api, stopAccount };
 }

@@ -1,24 +1,25 @@
 import { MAX_COURT_TEXT_LENGTH } from '@dinkbook/core';
 
-import {
-  buildLocalityColumns,
-  findNearestTown,
-  MAX_TOWN_DISTANCE_KM,
-  type Town,
-} from '../gazetteer';
+import { findNearestTown, MAX_TOWN_DISTANCE_KM, type Town } from '../gazetteer';
+import { buildLocalityColumns } from '../localityColumns';
 import { truncateText } from '../truncateText';
 import { mergeNeighbours } from './mergeNeighbours';
 import type { ImportProblem, SourceRecord, Venue } from './types';
 
 function resolveTown(record: SourceRecord): Town | undefined {
-  if (record.city && record.region) return { name: record.city, region: record.region };
-  const nearestTown = findNearestTown(record);
-  const name = record.city ?? nearestTown?.name;
-  return name ? { name, region: record.region ?? nearestTown?.region ?? null } : undefined;
+  const { city, region, country } = record;
+  const nearestTown = city && region && country ? undefined : findNearestTown(record);
+  const name = city ?? nearestTown?.name;
+  if (!name) return undefined;
+  return {
+    name,
+    region: region ?? nearestTown?.region ?? null,
+    country: country ?? nearestTown?.country ?? null,
+  };
 }
 
 function createVenue(record: SourceRecord, town: Town): Venue {
-  const { locality, regionName } = buildLocalityColumns(town);
+  const { locality, regionAliases } = buildLocalityColumns(town);
   const streetName = record.street?.replace(/^\d+ /, '');
   const generatedName = `${streetName ?? town.name} courts`;
   return {
@@ -27,7 +28,7 @@ function createVenue(record: SourceRecord, town: Town): Venue {
     hasGeneratedName: record.name === null,
     address: record.street ? `${record.street}, ${locality}` : locality,
     locality,
-    regionName,
+    regionAliases,
     lat: record.lat,
     lng: record.lng,
     courtsCount: record.courtsCount,

@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database';
-import { queryRows, runTransaction, type TransactionScope } from '../../db/queries';
-import { recordSessionChanges } from '../../sync/changes';
+import { queryRows, type TransactionScope } from '../../db/queries';
+import { runChangeTransaction } from '../../sync/changes';
+import { lockAllAccounts } from '../../sync/locks';
 import { copyCourtNamesToSessions } from '../copyCourtNamesToSessions';
 import { buildSearchColumns } from '../searchKeys';
 import { planImport, type StoredVenue } from './planImport';
@@ -20,7 +21,7 @@ const VENUE_ATTRIBUTES: (keyof Venue)[] = [
   'hasGeneratedName',
   'address',
   'locality',
-  'regionName',
+  'regionAliases',
   'lat',
   'lng',
   'courtsCount',
@@ -63,21 +64,31 @@ export async function importVenues(
   venues: readonly Venue[],
   onProgress?: (savedCount: number, totalCount: number) => void,
 ): Promise<ImportCounts> {
-  const counts = await runTransaction(database, async (scope) => {
+  const counts = await runChangeTransaction(database, async (scope) => {
     // This mode excludes a second import, and blocks neither searches nor suggestions.
     await queryRows(scope, 'LOCK TABLE courts IN SHARE UPDATE EXCLUSIVE MODE');
     const plan = planImport(venues, await loadStoredVenues(scope));
-    const changedVenues = [...plan.addedVenues, ...plan.updatedVenues];
-    for (let offset = 0; offset < changedVenues.length; offset += BATCH_SIZE) {
-      const batch = changedVenues.slice(offset, offset + BATCH_SIZE);
-      await upsertVenues(scope, batch);
-      onProgress?.(offset + batch.length, changedVenues.length);
+    const changedCount = plan.addedVenues.length + plan.updatedVenues.length;
+    let savedCount = 0;
+
+    async function saveInBatches(changedVenues: StoredVenue[]): Promise<void> {
+      for (let offset = 0; offset < changedVenues.length; offset += BATCH_SIZE) {
+        const batch = changedVenues.slice(offset, offset + BATCH_SIZE);
+        await upsertVenues(scope, batch);
+        savedCount += batch.length;
+        onProgress?.(savedCount, changedCount);
+      }
     }
-    await recordSessionChanges(scope, await copyCourtNamesToSessions(scope, plan.renamedCourtIds));
+
+    // No other transaction can wait for a new row, so additions do not need the accounts locked.
+    await saveInBatches(plan.addedVenues);
+    if (plan.renamedCourtIds.length > 0) await lockAllAccounts(scope);
+    await saveInBatches(plan.updatedVenues);
+    await copyCourtNamesToSessions(scope, plan.renamedCourtIds);
     return {
       addedCount: plan.addedVenues.length,
       updatedCount: plan.updatedVenues.length,
-      unchangedCount: venues.length - changedVenues.length,
+      unchangedCount: venues.length - changedCount,
     };
   });
   // Searches are slow until the GIN pending lists are merged and the planner has statistics.

@@ -73,7 +73,10 @@ function mergeSettings(group: RecordGroup): CourtSetting {
   return new Set(knownSettings).size > 1 ? 'both' : (knownSettings[0] ?? 'unknown');
 }
 
-function findFirstValue(group: RecordGroup, field: 'street' | 'city' | 'region' | 'bookingUrl') {
+function findFirstValue(
+  group: RecordGroup,
+  field: 'street' | 'city' | 'region' | 'country' | 'bookingUrl',
+) {
   return group.find((record) => record[field])?.[field] ?? null;
 }
 
@@ -84,6 +87,7 @@ function mergeGroup(group: RecordGroup): SourceRecord {
     street: findFirstValue(group, 'street'),
     city: findFirstValue(group, 'city'),
     region: findFirstValue(group, 'region'),
+    country: findFirstValue(group, 'country'),
     bookingUrl: findFirstValue(group, 'bookingUrl'),
     courtsCount: mergeCourtsCounts(group),
     indoor: mergeSettings(group),

@@ -38,6 +38,11 @@ function normalizeSetting(input: unknown): unknown {
   return SETTING_SYNONYMS.get(setting) ?? setting;
 }
 
+/** Returns null for a country's name, so that the nearest town supplies the code. */
+function parseCountryCode(text: string | null): string | null {
+  return text && /^[a-z]{2}$/i.test(text) ? text.toUpperCase() : null;
+}
+
 const optionalTextSchema = courtTextSchema.nullable().default(null);
 
 const fieldsSchema = createObjectSchema({
@@ -46,6 +51,7 @@ const fieldsSchema = createObjectSchema({
   street: optionalTextSchema,
   city: optionalTextSchema,
   region: optionalTextSchema,
+  country: optionalTextSchema,
   lat: latitudeSchema.required('${path} is required'),
   lng: longitudeSchema.required('${path} is required'),
   courts_count: createDecimalSchema(0, MAX_COURTS_COUNT).integer(),
@@ -69,6 +75,7 @@ function parseSourceRow(row: SourceRow): SourceRecord {
     street: fields.street,
     city: fields.city,
     region: fields.region,
+    country: parseCountryCode(fields.country),
     lat: fields.lat,
     lng: fields.lng,
     courtsCount: fields.courts_count || null,

@@ -55,14 +55,14 @@ function matchVenues(venues: readonly Venue[], storedVenues: readonly StoredVenu
 function fillBlankFields(venue: Venue, stored: Venue): Venue {
   const { name, hasGeneratedName } = venue.hasGeneratedName ? stored : venue;
   const hasStreet = venue.address !== venue.locality;
-  const { address, locality, regionName } = hasStreet ? venue : stored;
+  const { address, locality, regionAliases } = hasStreet ? venue : stored;
   return {
     ...venue,
     name,
     hasGeneratedName,
     address,
     locality,
-    regionName,
+    regionAliases,
     courtsCount: venue.courtsCount ?? stored.courtsCount,
     indoor: venue.indoor === 'unknown' ? stored.indoor : venue.indoor,
     bookingUrl: venue.bookingUrl ?? stored.bookingUrl,

@@ -76,6 +76,7 @@ function createSourceRow(element: OverpassElement, tags: Tags, index: number): S
       street: readStreet(tags),
       city: tags['addr:city'],
       region: tags['addr:state'] ?? tags['addr:province'],
+      country: tags['addr:country'],
       lat,
       lng: lon,
       courts_count: readCourtsCount(tags, isPitch),

@@ -11,6 +11,8 @@ export interface SourceRecord extends Coordinates {
   street: string | null;
   city: string | null;
   region: string | null;
+  /** An ISO 3166-1 alpha-2 code. */
+  country: string | null;
   courtsCount: number | null;
   /** True for a sports centre, whose `courtsCount` includes the pitches mapped inside it. */
   isFacility: boolean;
@@ -25,7 +27,7 @@ export interface Venue extends Coordinates {
   hasGeneratedName: boolean;
   address: string;
   locality: string;
-  regionName: string | null;
+  regionAliases: string | null;
   courtsCount: number | null;
   indoor: CourtSetting;
   bookingUrl: string | null;

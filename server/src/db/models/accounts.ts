@@ -15,7 +15,8 @@ export type UserInstance = Instance<UserRow, Exclude<keyof UserRow, 'createdAt'>
 
 interface AuthTokenRow {
   tokenHash: string;
-  userId: string;
+  /** Null once the account is deleted. */
+  userId: string | null;
   createdAt: Date;
 }
 

@@ -19,8 +19,8 @@ export interface CourtRow extends Omit<Court, 'distanceKm'>, CourtSearchColumns 
   hasGeneratedName: boolean;
   /** The town and its region, as in "Springfield, IL". Null while the court is pending. */
   locality: string | null;
-  /** The region's full name where `locality` abbreviates it, as in "Illinois". */
-  regionName: string | null;
+  /** Search words for the region and country that `locality` lacks: "Illinois", "QC Canada". */
+  regionAliases: string | null;
 }
 
 export function defineCourtModels(sequelize: Sequelize) {
@@ -40,7 +40,7 @@ export function defineCourtModels(sequelize: Sequelize) {
       sourceIds: DataTypes.ARRAY(DataTypes.TEXT),
       hasGeneratedName: DataTypes.BOOLEAN,
       locality: DataTypes.TEXT,
-      regionName: DataTypes.TEXT,
+      regionAliases: DataTypes.TEXT,
       nameKey: DataTypes.TEXT,
       localityKey: DataTypes.TEXT,
       wordPrefixes: DataTypes.ARRAY(DataTypes.TEXT),

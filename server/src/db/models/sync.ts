@@ -3,14 +3,16 @@ import { DataTypes, type Sequelize } from 'sequelize';
 
 import type { Instance } from './instance';
 
-interface TombstoneRow {
-  tableName: DeletableTable;
+export interface TombstoneRow {
+  tableName: DeletableTable | 'courts';
   recordId: string;
 }
 
 /** The latest change of one record, as one account sees it. */
-export interface ChangeRow extends TombstoneRow {
+export interface ChangeRow {
   userId: string;
+  tableName: DeletableTable;
+  recordId: string;
   /** A bigint, which pg returns as a decimal string. */
   version: string;
 }
