@@ -29,6 +29,12 @@ body {
   visibility: hidden;
 }
 
+/* Focusing a field in a sheet that is still sliding in would scroll the sheet's containers. */
+#root [role='main'],
+#root [role='dialog'] > div > div {
+  overflow: clip !important;
+}
+
 /* The app draws its own focus border. */
 #root input:not(.date-time-input) {
   outline: none;

@@ -18,8 +18,8 @@ export function defineAccountDeletionTests(backend) {
   it('revokes every token of the account', async () => {
     const phone = await signUp(backend);
     const tablet = await signUp(backend, { email: phone.email });
-    expect((await phone.request('DELETE', '/me')).status).toBe(204);
-    expect(await tablet.request('GET', '/history')).toMatchObject({
+    expect((await phone.sendRequest('DELETE', '/me')).status).toBe(204);
+    expect(await tablet.sendRequest('GET', '/history')).toMatchObject({
       status: 401,
       body: { error: 'account_deleted' },
     });
@@ -39,7 +39,7 @@ export function defineAccountDeletionTests(backend) {
   it('deletes an account that has joined two of its own partners', async () => {
     const { alex, guest } = await createSharedSession(backend);
     await saveRecord(alex, 'person_aliases', buildAlias(guest, await addPartner(alex)));
-    expect((await alex.request('DELETE', '/me')).status).toBe(204);
+    expect((await alex.sendRequest('DELETE', '/me')).status).toBe(204);
   });
 
   it('turns the account into "Former player" in the sessions of others', async () => {
@@ -59,12 +59,14 @@ export function defineAccountDeletionTests(backend) {
     await deleteAccount(dana);
     await saveRecord(alex, 'sessions', { ...session, players: session.players.slice(0, 1) });
     await saveRecord(alex, 'sessions', session);
-    expect((await alex.pull()).sessions[0].players[1]).toMatchObject(FORMER_PLAYER);
+    expect((await alex.pullHistory()).sessions[0].players[1]).toMatchObject(FORMER_PLAYER);
   });
 
   it('gives a new account with the same e-mail none of the old sessions', async () => {
     const { dana } = await createSharedSession(backend);
     await deleteAccount(dana);
-    expect((await (await signUp(backend, { email: dana.email })).pull()).sessions).toEqual([]);
+    expect((await (await signUp(backend, { email: dana.email })).pullHistory()).sessions).toEqual(
+      [],
+    );
   });
 }

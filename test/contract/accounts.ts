@@ -8,7 +8,7 @@ import { saveRecord, verifyContact } from './scenarios';
 const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 
 export function defineAccountTests(backend) {
-  const sendPost = (path, body) => createApiClient(backend.url).request('POST', path, body);
+  const sendPost = (path, body) => createApiClient(backend.url).sendRequest('POST', path, body);
 
   async function requestCode(email = createEmail()) {
     await sendPost('/auth/code', { email });
@@ -16,7 +16,7 @@ export function defineAccountTests(backend) {
   }
 
   it('answers /healthz without a token', async () => {
-    expect((await createApiClient(backend.url).request('GET', '/healthz')).status).toBe(204);
+    expect((await createApiClient(backend.url).sendRequest('GET', '/healthz')).status).toBe(204);
   });
 
   it('creates an account for the first correct code', async () => {
@@ -92,16 +92,16 @@ export function defineAccountTests(backend) {
   it('revokes only the token that signs out', async () => {
     const phone = await signUp(backend);
     const tablet = await signUp(backend, { email: phone.email });
-    expect((await phone.request('POST', '/auth/sign-out')).status).toBe(204);
-    expect((await phone.request('GET', '/history')).status).toBe(401);
-    expect((await tablet.request('GET', '/history')).status).toBe(200);
+    expect((await phone.sendRequest('POST', '/auth/sign-out')).status).toBe(204);
+    expect((await phone.sendRequest('GET', '/history')).status).toBe(401);
+    expect((await tablet.sendRequest('GET', '/history')).status).toBe(200);
   });
 
   it('changes only the profile fields that a put holds', async () => {
     const alex = await signUp(backend, { displayName: 'Alex' });
     const changes = { healthSync: true, hiddenCreatorIds: [crypto.randomUUID()] };
     await saveRecord(alex, 'users', changes);
-    expect((await alex.pull()).user).toMatchObject({ displayName: 'Alex', ...changes });
+    expect((await alex.pullHistory()).user).toMatchObject({ displayName: 'Alex', ...changes });
   });
 
   it('changes the e-mail by code', async () => {
@@ -116,15 +116,15 @@ export function defineAccountTests(backend) {
     const phone = createPhone();
     await verifyContact(backend, alex, { phone });
     await saveRecord(alex, 'users', { phone });
-    expect((await alex.pull()).user).toMatchObject({ phone, phoneVerified: true });
+    expect((await alex.pullHistory()).user).toMatchObject({ phone, phoneVerified: true });
     await saveRecord(alex, 'users', { phone: '+442079460000' });
-    expect((await alex.pull()).user.phoneVerified).toBe(false);
+    expect((await alex.pullHistory()).user.phoneVerified).toBe(false);
   });
 
   it('answers a wrong contact code with 422, which does not sign the user out', async () => {
     const alex = await signUp(backend);
     const { email, code } = await requestCode();
-    const response = await alex.request('POST', '/me/contacts', {
+    const response = await alex.sendRequest('POST', '/me/contacts', {
       email,
       code: getWrongCode(code),
     });

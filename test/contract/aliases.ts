@@ -24,20 +24,22 @@ export function defineAliasTests(backend) {
 
   it('sends an alias to its owner alone', async () => {
     const { alex, dana, alias } = await createAlias();
-    expect((await dana.pull()).personAliases).toEqual([alias]);
-    expect((await alex.pull()).personAliases).toEqual([]);
+    expect((await dana.pullHistory()).personAliases).toEqual([alias]);
+    expect((await alex.pullHistory()).personAliases).toEqual([]);
   });
 
   it('removes a deleted alias for good', async () => {
     const { dana, alias } = await createAlias();
-    const page = await pullAfter(dana, () => dana.save(createDelete('person_aliases', alias.id)));
+    const page = await pullAfter(dana, () =>
+      dana.saveWrites(createDelete('person_aliases', alias.id)),
+    );
     expect(page.removed).toEqual([{ table: 'person_aliases', id: alias.id }]);
     expect(await putRecord(dana, 'person_aliases', alias)).toMatchObject({ status: 410 });
   });
 
   it('removes an alias when its target is deleted', async () => {
     const { dana, target, alias } = await createAlias();
-    const page = await pullAfter(dana, () => dana.save(createDelete('partners', target.id)));
+    const page = await pullAfter(dana, () => dana.saveWrites(createDelete('partners', target.id)));
     expect(page.removed).toContainEqual({ table: 'person_aliases', id: alias.id });
   });
 

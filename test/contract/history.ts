@@ -9,7 +9,7 @@ const getPlayerNames = ({ sessions }) => sessions[0].players.map((player) => pla
 export function defineHistoryTests(backend) {
   it('sends only the user when nothing is new', async () => {
     const { alex } = await createSharedSession(backend);
-    const { cursor, user } = await alex.pull();
+    const { cursor, user } = await alex.pullHistory();
     expect(await alex.pullPage(cursor)).toEqual({
       cursor,
       more: false,
@@ -25,7 +25,7 @@ export function defineHistoryTests(backend) {
     const alex = await signUp(backend);
     const sessions = Array.from({ length: 501 }, () => buildCasualSession(alex.id));
     const writes = sessions.map((session) => createPut('sessions', session));
-    while (writes.length > 0) await alex.save(...writes.splice(0, 200));
+    while (writes.length > 0) await alex.saveWrites(...writes.splice(0, 200));
 
     const firstPage = await alex.pullPage();
     const lastPage = await alex.pullPage(firstPage.cursor);
@@ -35,12 +35,12 @@ export function defineHistoryTests(backend) {
 
   it('names partners for the creator as the creator does', async () => {
     const { alex } = await createSharedSession(backend);
-    expect(getPlayerNames(await alex.pull())).toEqual(['Alex', 'Dee', 'Sam']);
+    expect(getPlayerNames(await alex.pullHistory())).toEqual(['Alex', 'Dee', 'Sam']);
   });
 
   it('names players for others by display name, else as the creator does', async () => {
     const { dana } = await createSharedSession(backend);
-    expect(getPlayerNames(await dana.pull())).toEqual(['Alex', 'Dana', 'Sam']);
+    expect(getPlayerNames(await dana.pullHistory())).toEqual(['Alex', 'Dana', 'Sam']);
   });
 
   it('sends a session again when a player changes their display name', async () => {
@@ -59,7 +59,7 @@ export function defineHistoryTests(backend) {
 
   it('reports a deleted session as removed to its other players', async () => {
     const { alex, dana, session } = await createSharedSession(backend);
-    const page = await pullAfter(dana, () => alex.save(createDelete('sessions', session.id)));
+    const page = await pullAfter(dana, () => alex.saveWrites(createDelete('sessions', session.id)));
     expect(page).toMatchObject({ sessions: [], removed: [{ table: 'sessions', id: session.id }] });
   });
 
@@ -73,7 +73,7 @@ export function defineHistoryTests(backend) {
   it.each(['yesterday', '-1', '999'])(
     'refuses the cursor %s, which it never sent',
     async (since) => {
-      const response = await (await signUp(backend)).request('GET', `/history?since=${since}`);
+      const response = await (await signUp(backend)).sendRequest('GET', `/history?since=${since}`);
       expect(response).toMatchObject({ status: 422, body: { error: 'invalid_cursor' } });
     },
   );

@@ -27,7 +27,7 @@ import {
 } from './scenarios';
 
 async function readView(client) {
-  const { user, cursor } = await client.pull();
+  const { user, cursor } = await client.pullHistory();
   return { user, cursor, records: await createReplica().pullChanges(client) };
 }
 
@@ -56,7 +56,7 @@ export function defineIsolationTests(backend) {
   });
   afterEach(async () => {
     expect(await readView(alex)).toEqual(ownerView);
-    expect(getIds((await stranger.pull()).sessions)).not.toContain(session.id);
+    expect(getIds((await stranger.pullHistory()).sessions)).not.toContain(session.id);
   });
 
   it.each([
@@ -69,12 +69,14 @@ export function defineIsolationTests(backend) {
     ['POST', '/courts'],
   ])('refuses %s %s without a valid token', async (method, path) => {
     for (const token of [undefined, alex.id]) {
-      expect((await createApiClient(backend.url, token).request(method, path)).status).toBe(401);
+      expect((await createApiClient(backend.url, token).sendRequest(method, path)).status).toBe(
+        401,
+      );
     }
   });
 
   it('sends a stranger no record', async () => {
-    expect(await stranger.pull()).toMatchObject({
+    expect(await stranger.pullHistory()).toMatchObject({
       partners: [],
       sessions: [],
       personAliases: [],
@@ -83,19 +85,21 @@ export function defineIsolationTests(backend) {
   });
 
   it('sends a co-player nobody’s e-mail or phone', async () => {
-    const { sessions, partners } = await dana.pull();
+    const { sessions, partners } = await dana.pullHistory();
     expect(sessions).toHaveLength(2);
     expect(JSON.stringify([sessions, partners])).not.toMatch(/@|\+1/);
   });
 
   it('does not hand over another account’s e-mail without its code', async () => {
     const body = { email: alex.email, code: backend.mail.getLatestCode(stranger.email) };
-    expect((await stranger.request('POST', '/me/contacts', body)).status).toBe(422);
+    expect((await stranger.sendRequest('POST', '/me/contacts', body)).status).toBe(422);
   });
 
   it('deletes no account but the caller’s', async () => {
     const caller = await signUp(backend);
-    expect((await caller.request('DELETE', `/me?id=${alex.id}`, { id: alex.id })).status).toBe(204);
+    expect((await caller.sendRequest('DELETE', `/me?id=${alex.id}`, { id: alex.id })).status).toBe(
+      204,
+    );
   });
 
   it('shows a pending court to its author alone', async () => {
@@ -105,13 +109,15 @@ export function defineIsolationTests(backend) {
 
   it('does not attach a session to another account’s pending court', async () => {
     await logSession(stranger, [], { courtId: court.id, courtText: 'Guess' });
-    expect((await stranger.pull()).sessions).toMatchObject([{ courtId: null, courtName: 'Guess' }]);
+    expect((await stranger.pullHistory()).sessions).toMatchObject([
+      { courtId: null, courtName: 'Guess' },
+    ]);
   });
 
   it('ignores the id, e-mail and verification in a put of users', async () => {
     const { id, email, phone } = ownerView.user;
     await saveRecord(stranger, 'users', { id, email, phone, phoneVerified: true });
-    expect((await stranger.pull()).user).toMatchObject({
+    expect((await stranger.pullHistory()).user).toMatchObject({
       id: stranger.id,
       email: stranger.email,
       phoneVerified: false,
@@ -120,9 +126,9 @@ export function defineIsolationTests(backend) {
 
   it('keeps the write ids of accounts apart', async () => {
     const write = createPut('users', { displayName: 'Shared id' });
-    await (await signUp(backend)).save(write);
-    await stranger.save({ ...write, callerId: alex.id });
-    expect((await stranger.pull()).user.displayName).toBe('Shared id');
+    await (await signUp(backend)).saveWrites(write);
+    await stranger.saveWrites({ ...write, callerId: alex.id });
+    expect((await stranger.pullHistory()).user.displayName).toBe('Shared id');
   });
 
   it.each([
@@ -138,13 +144,13 @@ export function defineIsolationTests(backend) {
     ['a delete of an alias', () => createDelete('person_aliases', alias.id)],
   ])('refuses %s from a co-player and from a stranger', async (_name, createWrite) => {
     for (const client of [dana, stranger]) {
-      expect(await client.push([createWrite(client)])).toMatchObject([{ status: 403 }]);
+      expect(await client.pushWrites([createWrite(client)])).toMatchObject([{ status: 403 }]);
     }
   });
 
   it('ignores a link and an owner that a partner payload claims', async () => {
     await addPartner(stranger, { linkedUserId: alex.id, linkSource: 'email', ownerId: alex.id });
-    expect((await stranger.pull()).partners).toMatchObject([{ linkedUserId: null }]);
+    expect((await stranger.pullHistory()).partners).toMatchObject([{ linkedUserId: null }]);
   });
 
   it('refuses playedWithUserId for an account that shares no session, and for the caller', async () => {
@@ -169,7 +175,7 @@ export function defineIsolationTests(backend) {
     const payload = buildCasualSession(stranger.id, [(await addPartner(stranger)).id]);
     payload.players[1].userId = alex.id;
     await saveRecord(stranger, 'sessions', { ...payload, creatorId: alex.id });
-    expect((await stranger.pull()).sessions[0].players[1].userId).toBeNull();
+    expect((await stranger.pullHistory()).sessions[0].players[1].userId).toBeNull();
   });
 
   it.each([
@@ -184,7 +190,7 @@ export function defineIsolationTests(backend) {
       getNestedId(roundRobinSession),
     );
     expect(await putRecord(stranger, 'sessions', JSON.parse(json))).toMatchObject({ status: 403 });
-    expect((await stranger.pull()).sessions).toEqual([]);
+    expect((await stranger.pullHistory()).sessions).toEqual([]);
   });
 
   it('refuses a put of session_players from a stranger', async () => {
@@ -198,7 +204,9 @@ export function defineIsolationTests(backend) {
       sessionId: session.id,
       hidden: true,
     });
-    expect((await dana.pull()).sessions.find(({ id }) => id === session.id).hidden).toBe(true);
+    expect((await dana.pullHistory()).sessions.find(({ id }) => id === session.id).hidden).toBe(
+      true,
+    );
   });
 
   it('refuses an alias from a person whom the caller has never met', async () => {
@@ -215,6 +223,6 @@ export function defineIsolationTests(backend) {
     const other = await createSharedSession(backend);
     const target = await addPartner(other.dana, { email: stranger.email });
     await saveRecord(other.dana, 'person_aliases', buildAlias(other.guest, target));
-    expect((await stranger.pull()).sessions).toEqual([]);
+    expect((await stranger.pullHistory()).sessions).toEqual([]);
   });
 }

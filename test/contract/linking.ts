@@ -13,7 +13,7 @@ import {
 } from './scenarios';
 
 async function getLinkedUserId(owner, partner) {
-  return (await owner.pull()).partners.find(({ id }) => id === partner.id).linkedUserId;
+  return (await owner.pullHistory()).partners.find(({ id }) => id === partner.id).linkedUserId;
 }
 
 export function defineLinkingTests(backend) {
@@ -30,7 +30,7 @@ export function defineLinkingTests(backend) {
       sessions.push(await logSession(owner, [await addPartner(owner, { email })]));
     }
     const newcomer = await signUp(backend, { email });
-    expect(getIds((await newcomer.pull()).sessions)).toEqual(getIds(sessions));
+    expect(getIds((await newcomer.pullHistory()).sessions)).toEqual(getIds(sessions));
   });
 
   it('tells the other players when one of a session’s partners signs up', async () => {
@@ -67,7 +67,7 @@ export function defineLinkingTests(backend) {
     const alex = await signUp(backend);
     const partner = await addPartner(alex, { phone: createPhone() });
     await logSession(alex, [partner]);
-    expect((await (await signUpWithPhone(partner.phone)).pull()).sessions).toHaveLength(1);
+    expect((await (await signUpWithPhone(partner.phone)).pullHistory()).sessions).toHaveLength(1);
   });
 
   it('links a new partner by a phone that is already verified', async () => {
@@ -82,7 +82,7 @@ export function defineLinkingTests(backend) {
     const { phone } = await addPartner(alex, { phone: createPhone() });
     await saveRecord(await signUp(backend), 'users', { phone });
     await addPartner(alex, { phone });
-    expect((await alex.pull()).partners).toMatchObject([
+    expect((await alex.pullHistory()).partners).toMatchObject([
       { linkedUserId: null },
       { linkedUserId: null },
     ]);
@@ -115,11 +115,11 @@ export function defineLinkingTests(backend) {
 
   it('moves the sessions, without the wrong person’s choices, when the e-mail is corrected', async () => {
     const { alex, dana, partner, session } = await createSharedSession(backend);
-    const { email, pull } = await signUp(backend);
+    const { email, pullHistory } = await signUp(backend);
     await saveRecord(dana, 'session_players', { sessionId: session.id, hidden: true });
     const page = await pullAfter(dana, () => saveRecord(alex, 'partners', { ...partner, email }));
     expect(page.removed).toEqual([{ table: 'sessions', id: session.id }]);
-    expect((await pull()).sessions).toMatchObject([{ id: session.id, hidden: false }]);
+    expect((await pullHistory()).sessions).toMatchObject([{ id: session.id, hidden: false }]);
   });
 
   it('keeps the link through a new e-mail that comes with playedWithUserId', async () => {
@@ -145,7 +145,7 @@ export function defineLinkingTests(backend) {
     const [alex, dana] = [await signUp(backend), await signUp(backend)];
     const partner = await addPartner(alex);
     await logSession(alex, [partner]);
-    const results = await alex.push([
+    const results = await alex.pushWrites([
       createPut('partners', { ...partner, email: dana.email }),
       createPut('partners', buildPartner({ playedWithUserId: dana.id })),
     ]);
@@ -155,7 +155,7 @@ export function defineLinkingTests(backend) {
   it('links someone met in a shared session, with no contact', async () => {
     const { alex, dana } = await createSharedSession(backend);
     await addPartner(dana, { playedWithUserId: alex.id });
-    expect((await dana.pull()).partners).toMatchObject([
+    expect((await dana.pullHistory()).partners).toMatchObject([
       { linkedUserId: alex.id, linkSource: 'session', email: null },
     ]);
   });

@@ -18,7 +18,7 @@ export function definePartnerTests(backend) {
     const alex = await signUp(backend);
     const id = randomUUID();
     await saveRecord(alex, 'partners', { id, name: ' Sam ', phone: '+44 20 7946 0001' });
-    expect((await alex.pull()).partners).toEqual([
+    expect((await alex.pullHistory()).partners).toEqual([
       {
         id,
         name: 'Sam',
@@ -39,12 +39,12 @@ export function definePartnerTests(backend) {
 
   it('lets two partners swap names within one call', async () => {
     const { alex, partner, guest } = await createSharedSession(backend);
-    await alex.save(
+    await alex.saveWrites(
       createPut('partners', { ...partner, name: 'Other' }),
       createPut('partners', { ...guest, name: 'Dee' }),
       createPut('partners', { ...partner, name: 'Sam' }),
     );
-    expect((await alex.pull()).sessions[0].players).toMatchObject([
+    expect((await alex.pullHistory()).sessions[0].players).toMatchObject([
       {},
       { name: 'Sam' },
       { name: 'Dee' },
@@ -63,7 +63,7 @@ export function definePartnerTests(backend) {
 
   it('shows a deleted partner to its owner as "Former partner"', async () => {
     const { alex, partner } = await createSharedSession(backend);
-    const page = await pullAfter(alex, () => alex.save(createDelete('partners', partner.id)));
+    const page = await pullAfter(alex, () => alex.saveWrites(createDelete('partners', partner.id)));
     expect(page.removed).toEqual([{ table: 'partners', id: partner.id }]);
     expect(page.sessions[0].players[1]).toMatchObject({
       name: 'Former partner',
@@ -73,8 +73,8 @@ export function definePartnerTests(backend) {
 
   it('leaves a deleted partner who was linked their sessions and name', async () => {
     const { alex, dana, partner } = await createSharedSession(backend);
-    await alex.save(createDelete('partners', partner.id));
-    expect((await dana.pull()).sessions[0].players[1]).toMatchObject({
+    await alex.saveWrites(createDelete('partners', partner.id));
+    expect((await dana.pullHistory()).sessions[0].players[1]).toMatchObject({
       name: 'Dana',
       userId: dana.id,
     });
@@ -82,19 +82,21 @@ export function definePartnerTests(backend) {
 
   it('takes the sessions from the wrong person when the contact is cleared before the delete', async () => {
     const { alex, dana, partner } = await createSharedSession(backend);
-    await alex.save(
+    await alex.saveWrites(
       createPut('partners', { ...partner, email: null }),
       createDelete('partners', partner.id),
     );
-    expect((await dana.pull()).sessions).toEqual([]);
+    expect((await dana.pullHistory()).sessions).toEqual([]);
   });
 
   it('never links the contact of a deleted partner', async () => {
     const alex = await signUp(backend);
     const partner = await addPartner(alex, { email: createEmail() });
     await logSession(alex, [partner]);
-    await alex.save(createDelete('partners', partner.id));
-    expect((await (await signUp(backend, { email: partner.email })).pull()).sessions).toEqual([]);
+    await alex.saveWrites(createDelete('partners', partner.id));
+    expect(
+      (await (await signUp(backend, { email: partner.email })).pullHistory()).sessions,
+    ).toEqual([]);
   });
 
   it('frees the name of a deleted partner', async () => {
@@ -103,12 +105,12 @@ export function definePartnerTests(backend) {
       createDelete('partners', guest.id),
       createPut('partners', buildPartner({ name: guest.name })),
     ];
-    expect(await alex.push(writes)).toMatchObject([{ ok: true }, { ok: true }]);
+    expect(await alex.pushWrites(writes)).toMatchObject([{ ok: true }, { ok: true }]);
   });
 
   it('refuses an edit of a deleted partner', async () => {
     const { alex, guest } = await createSharedSession(backend);
-    await alex.save(createDelete('partners', guest.id));
+    await alex.saveWrites(createDelete('partners', guest.id));
     expect(await putRecord(alex, 'partners', guest)).toMatchObject({ status: 410 });
   });
 
@@ -118,8 +120,8 @@ export function definePartnerTests(backend) {
   ])('accepts a session with a partner %s', async (_name, createPartner) => {
     const alex = await signUp(backend);
     const partner = await createPartner(alex);
-    await alex.save(createDelete('partners', partner.id));
+    await alex.saveWrites(createDelete('partners', partner.id));
     await logSession(alex, [partner]);
-    expect((await alex.pull()).sessions[0].players[1].name).toBe('Former partner');
+    expect((await alex.pullHistory()).sessions[0].players[1].name).toBe('Former partner');
   });
 }

@@ -116,7 +116,7 @@ async function recordTrace(backend, seed) {
       const writes = Array.from({ length: random.nextInteger(1, 30) }, () =>
         generateWrite(index, clients),
       );
-      trace.push((await clients[index].push(writes)).map(({ error }) => error ?? 'ok'));
+      trace.push((await clients[index].pushWrites(writes)).map(({ error }) => error ?? 'ok'));
     }
     for (const client of clients.filter(Boolean)) {
       trace.push(Object.fromEntries(await client.replica.pullChanges(client)));

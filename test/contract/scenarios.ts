@@ -12,12 +12,12 @@ export const buildAlias = (source, target) => ({
 export const getIds = (records) => records.map((record) => record.id).sort();
 
 export async function putRecord(client, table, payload) {
-  const [result] = await client.push([createPut(table, payload)]);
+  const [result] = await client.pushWrites([createPut(table, payload)]);
   return result;
 }
 
 export async function saveRecord(client, table, payload) {
-  await client.save(createPut(table, payload));
+  await client.saveWrites(createPut(table, payload));
   return payload;
 }
 
@@ -34,7 +34,7 @@ export async function verifyContact(backend, client, contact) {
   const code = contact.email
     ? backend.mail.getLatestCode(contact.email)
     : backend.sms.getLatestCode(contact.phone);
-  return client.request('POST', '/me/contacts', { ...contact, code });
+  return client.sendRequest('POST', '/me/contacts', { ...contact, code });
 }
 
 /** Alex logs one session with Dana, whom Alex calls "Dee", and with Sam, who has no account. */
@@ -49,9 +49,9 @@ export async function createSharedSession(backend) {
 
 /** Returns what a client that was up to date before `action` receives after it. */
 export async function pullAfter(client, action) {
-  const { cursor } = await client.pull();
+  const { cursor } = await client.pullHistory();
   await action();
-  return client.pull(cursor);
+  return client.pullHistory(cursor);
 }
 
 /** A copy of one account's records that is kept up to date by following the cursor alone. */

@@ -41,7 +41,7 @@ export function defineSessionTests(backend) {
     });
 
     const now = new Date(backend.clock.getNowMs()).toISOString();
-    expect((await alex.pull()).sessions).toEqual([
+    expect((await alex.pullHistory()).sessions).toEqual([
       {
         ...fields,
         startedAt: '2025-02-01T02:30:00.000Z',
@@ -71,14 +71,14 @@ export function defineSessionTests(backend) {
     const { roundRobin } = finishRoundRobin(session);
     roundRobin.lastScoredAt = '2025-03-01T17:50:00.000Z';
     await saveRecord(alex, 'sessions', { ...session, roundRobin });
-    expect((await alex.pull()).sessions[0].roundRobin).toEqual(roundRobin);
+    expect((await alex.pullHistory()).sessions[0].roundRobin).toEqual(roundRobin);
   });
 
   it('moves updatedAt on an edit, and not createdAt', async () => {
     const { alex, session } = await startRoundRobin();
     backend.clock.advanceTime(SECOND_MS);
     await saveRecord(alex, 'sessions', session);
-    const [{ createdAt, updatedAt }] = (await alex.pull()).sessions;
+    const [{ createdAt, updatedAt }] = (await alex.pullHistory()).sessions;
     expect(Date.parse(updatedAt) - Date.parse(createdAt)).toBe(SECOND_MS);
   });
 
@@ -96,7 +96,7 @@ export function defineSessionTests(backend) {
 
   it('refuses an edit of a deleted session', async () => {
     const { alex, session } = await startRoundRobin();
-    await alex.save(createDelete('sessions', session.id));
+    await alex.saveWrites(createDelete('sessions', session.id));
     expect(await putRecord(alex, 'sessions', session)).toMatchObject({ status: 410 });
   });
 
@@ -107,7 +107,7 @@ export function defineSessionTests(backend) {
       partnerId: (await addPartner(alex)).id,
     });
     await saveRecord(alex, 'sessions', { ...session, players });
-    expect((await alex.pull()).sessions[0].players[1]).toMatchObject({
+    expect((await alex.pullHistory()).sessions[0].players[1]).toMatchObject({
       partnerId: partner.id,
       userId: dana.id,
     });
@@ -115,9 +115,9 @@ export function defineSessionTests(backend) {
 
   it('sends a session once to an account that is in it twice', async () => {
     const alex = await signUp(backend);
-    const { email, pull } = await signUp(backend);
+    const { email, pullHistory } = await signUp(backend);
     await logSession(alex, [await addPartner(alex, { email }), await addPartner(alex, { email })]);
-    expect((await pull()).sessions).toHaveLength(1);
+    expect((await pullHistory()).sessions).toHaveLength(1);
   });
 
   it('stores text that looks like SQL as text', async () => {
@@ -125,7 +125,7 @@ export function defineSessionTests(backend) {
     const text = `'); $1 $id $$ ? :id \\ "x" 🏓`;
     await saveRecord(alex, 'users', { displayName: text });
     await logSession(alex, [await addPartner(alex, { name: text })], { courtText: text });
-    expect((await alex.pull()).sessions).toMatchObject([
+    expect((await alex.pullHistory()).sessions).toMatchObject([
       { courtName: text, players: [{ name: text }, { name: text }] },
     ]);
   });
@@ -134,7 +134,7 @@ export function defineSessionTests(backend) {
     const alex = await signUp(backend);
     const court = await suggestCourt(alex);
     await logSession(alex, [], { courtId: court.id, courtText: 'Elm' });
-    expect((await alex.pull()).sessions).toMatchObject([
+    expect((await alex.pullHistory()).sessions).toMatchObject([
       { courtId: court.id, courtName: 'Elm Park' },
     ]);
   });
@@ -153,14 +153,16 @@ export function defineSessionTests(backend) {
     const court = await suggestCourt(alex);
     await alex.requestBody('DELETE', '/me');
     await logSession(dana, [], { courtId: court.id, courtText: 'Elm' });
-    expect((await dana.pull()).sessions).toMatchObject([{ courtId: null, courtName: 'Elm' }]);
+    expect((await dana.pullHistory()).sessions).toMatchObject([
+      { courtId: null, courtName: 'Elm' },
+    ]);
   });
 
   it('keeps a session hidden when its creator edits it', async () => {
     const { alex, dana, session } = await createSharedSession(backend);
     await setHidden(dana, session, true);
     await saveRecord(alex, 'sessions', { ...session, durationMin: 90 });
-    expect((await dana.pull()).sessions).toMatchObject([{ durationMin: 90, hidden: true }]);
+    expect((await dana.pullHistory()).sessions).toMatchObject([{ durationMin: 90, hidden: true }]);
   });
 
   it('keeps a session hidden, until restored, for a player who is removed and added again', async () => {
@@ -172,10 +174,12 @@ export function defineSessionTests(backend) {
       ...session,
       players: [creator, buildPlayer({ partnerId: partner.id })],
     });
-    expect((await dana.pull()).sessions).toMatchObject([{ hidden: true, players: [{}, {}] }]);
+    expect((await dana.pullHistory()).sessions).toMatchObject([
+      { hidden: true, players: [{}, {}] },
+    ]);
 
     await setHidden(dana, session, false);
-    expect((await dana.pull()).sessions).toMatchObject([{ hidden: false }]);
+    expect((await dana.pullHistory()).sessions).toMatchObject([{ hidden: false }]);
   });
 
   it('changes only the viewer fields that a put holds', async () => {
@@ -187,6 +191,8 @@ export function defineSessionTests(backend) {
     };
     await saveRecord(alex, 'session_players', { sessionId: session.id, ...health });
     await saveRecord(alex, 'session_players', { sessionId: session.id, healthWorkoutId: null });
-    expect((await alex.pull()).sessions).toMatchObject([{ ...health, healthWorkoutId: null }]);
+    expect((await alex.pullHistory()).sessions).toMatchObject([
+      { ...health, healthWorkoutId: null },
+    ]);
   });
 }

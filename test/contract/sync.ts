@@ -15,8 +15,10 @@ export function defineSyncTests(backend) {
       createPut('session_players', { sessionId: session.id, healthWritten: true }),
       createPut('sessions', { ...session, durationMin: 90 }),
     ];
-    expect(await alex.push(writes)).toEqual(writes.map(({ id }) => ({ id, ok: true })));
-    expect((await alex.pull()).sessions).toMatchObject([{ durationMin: 90, healthWritten: true }]);
+    expect(await alex.pushWrites(writes)).toEqual(writes.map(({ id }) => ({ id, ok: true })));
+    expect((await alex.pullHistory()).sessions).toMatchObject([
+      { durationMin: 90, healthWritten: true },
+    ]);
   });
 
   it('applies the writes around a refused one', async () => {
@@ -25,7 +27,7 @@ export function defineSyncTests(backend) {
       buildCasualSession(alex.id, [], { durationMin }),
     );
     const writes = sessions.map((session) => createPut('sessions', session));
-    expect((await alex.push(writes))[1]).toEqual({
+    expect((await alex.pushWrites(writes))[1]).toEqual({
       id: writes[1].id,
       ok: false,
       status: 422,
@@ -33,47 +35,49 @@ export function defineSyncTests(backend) {
       message: 'Enter a duration from 5 to 600 minutes.',
       field: 'durationMin',
     });
-    expect(getIds((await alex.pull()).sessions)).toEqual(getIds([sessions[0], sessions[2]]));
+    expect(getIds((await alex.pullHistory()).sessions)).toEqual(getIds([sessions[0], sessions[2]]));
   });
 
   it('worked case 7: a write retried after a lost reply stores one session', async () => {
     const alex = await signUp(backend);
     const write = createPut('sessions', buildCasualSession(alex.id));
-    await alex.save(write);
-    await alex.save(write);
-    expect((await alex.pull()).sessions).toHaveLength(1);
+    await alex.saveWrites(write);
+    await alex.saveWrites(write);
+    expect((await alex.pullHistory()).sessions).toHaveLength(1);
   });
 
   it('worked case 7: concurrent puts of one session store one session', async () => {
     const alex = await signUp(backend);
     const session = buildCasualSession(alex.id);
     await Promise.all([1, 2, 3].map(() => saveRecord(alex, 'sessions', session)));
-    expect((await alex.pull()).sessions).toHaveLength(1);
+    expect((await alex.pullHistory()).sessions).toHaveLength(1);
   });
 
   it('changes nothing for a write id that was already applied', async () => {
     const alex = await signUp(backend);
     const write = createPut('sessions', buildCasualSession(alex.id));
     const edit = createPut('sessions', { ...write.payload, durationMin: 90 });
-    await alex.save(write, edit, write);
-    expect((await pullAfter(alex, () => alex.save(write))).sessions).toEqual([]);
-    expect((await alex.pull()).sessions).toMatchObject([{ durationMin: 90 }]);
+    await alex.saveWrites(write, edit, write);
+    expect((await pullAfter(alex, () => alex.saveWrites(write))).sessions).toEqual([]);
+    expect((await alex.pullHistory()).sessions).toMatchObject([{ durationMin: 90 }]);
   });
 
   it('applies a refused write when it is sent again after its dependency', async () => {
     const alex = await signUp(backend);
     const partner = buildPartner();
     const write = createPut('sessions', buildCasualSession(alex.id, [partner.id]));
-    expect(await alex.push([write])).toMatchObject([{ status: 424 }]);
-    await alex.save(createPut('partners', partner), write);
-    expect((await alex.pull()).sessions).toHaveLength(1);
+    expect(await alex.pushWrites([write])).toMatchObject([{ status: 424 }]);
+    await alex.saveWrites(createPut('partners', partner), write);
+    expect((await alex.pullHistory()).sessions).toHaveLength(1);
   });
 
   it('refuses a put that arrives after the delete of its record', async () => {
     const alex = await signUp(backend);
     const session = buildCasualSession(alex.id);
-    await alex.save(createDelete('sessions', session.id));
-    expect(await alex.push([createPut('sessions', session)])).toMatchObject([{ status: 410 }]);
+    await alex.saveWrites(createDelete('sessions', session.id));
+    expect(await alex.pushWrites([createPut('sessions', session)])).toMatchObject([
+      { status: 410 },
+    ]);
   });
 
   it('reads UUIDs in either case', async () => {
@@ -81,8 +85,8 @@ export function defineSyncTests(backend) {
     const write = createPut('partners', buildPartner());
     const id = write.id.toUpperCase();
     const payload = { ...write.payload, id: write.payload.id.toUpperCase() };
-    expect(await alex.push([{ ...write, id, payload }])).toEqual([{ id, ok: true }]);
-    expect(getIds((await alex.pull()).partners)).toEqual([write.payload.id]);
+    expect(await alex.pushWrites([{ ...write, id, payload }])).toEqual([{ id, ok: true }]);
+    expect(getIds((await alex.pullHistory()).partners)).toEqual([write.payload.id]);
   });
 
   it.each([
@@ -92,7 +96,7 @@ export function defineSyncTests(backend) {
     ['a delete of a user', { op: 'delete' }],
   ])('refuses a write with %s', async (_name, fields) => {
     const alex = await signUp(backend);
-    expect(await alex.push([{ ...createPut('users', {}), ...fields }])).toMatchObject([
+    expect(await alex.pushWrites([{ ...createPut('users', {}), ...fields }])).toMatchObject([
       { ok: false, status: 422 },
     ]);
   });
@@ -104,10 +108,10 @@ export function defineSyncTests(backend) {
   ])('answers a call of %i writes with %i', async (length, status) => {
     const alex = await signUp(backend);
     const writes = Array.from({ length }, () => createPut('users', { healthSync: true }));
-    expect((await alex.request('POST', '/sync', writes)).status).toBe(status);
+    expect((await alex.sendRequest('POST', '/sync', writes)).status).toBe(status);
   });
 
   it('refuses a body that is no array', async () => {
-    expect((await (await signUp(backend)).request('POST', '/sync', {})).status).toBe(422);
+    expect((await (await signUp(backend)).sendRequest('POST', '/sync', {})).status).toBe(422);
   });
 }

@@ -176,11 +176,11 @@ describe('a search is refused', () => {
     'lat=0&lng=0&radius=0',
     'lat=0&lng=0&radius=201',
   ])('for the query %j', async (queryText) => {
-    expect(await player.request('GET', `/courts?${queryText}`)).toMatchObject({ status: 422 });
+    expect(await player.sendRequest('GET', `/courts?${queryText}`)).toMatchObject({ status: 422 });
   });
 
   it('without a token', async () => {
-    const response = await createApiClient(server.url).request('GET', '/courts?q=willow');
+    const response = await createApiClient(server.url).sendRequest('GET', '/courts?q=willow');
 
     expect(response.status).toBe(401);
   });

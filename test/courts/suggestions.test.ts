@@ -48,15 +48,15 @@ async function importCourt(sourceId, name) {
 async function logSharedSession(courtId) {
   const partner = buildPartner({ email: otherPlayer.email });
   const session = buildCasualSession(author.id, [partner.id], { courtId, courtText: null });
-  await author.save(createPut('partners', partner), createPut('sessions', session));
-  return (await otherPlayer.pull()).cursor;
+  await author.saveWrites(createPut('partners', partner), createPut('sessions', session));
+  return (await otherPlayer.pullHistory()).cursor;
 }
 
 describe('a suggestion', () => {
   it('is stored as a pending court without coordinates', async () => {
     const suggestion = buildSuggestion({ bookingUrl: 'https://example.com/b', indoor: 'both' });
 
-    expect(await author.request('POST', '/courts', suggestion)).toMatchObject({
+    expect(await author.sendRequest('POST', '/courts', suggestion)).toMatchObject({
       status: 201,
       body: { court: { ...suggestion, status: 'pending', lat: null, lng: null } },
     });
@@ -84,7 +84,7 @@ describe('a suggestion', () => {
     ['a long link', { bookingUrl: `https://example.com/${'a'.repeat(2000)}` }],
     ['an unknown type', { indoor: 'roofed' }],
   ])('is refused for %s', async (_variant, overrides) => {
-    const response = await author.request('POST', '/courts', buildSuggestion(overrides));
+    const response = await author.sendRequest('POST', '/courts', buildSuggestion(overrides));
 
     expect(response.status).toBe(422);
   });
@@ -98,7 +98,7 @@ describe('a suggestion', () => {
   it('is refused after 20 in a day', async () => {
     for (let count = 0; count < 20; count++) await suggestCourt();
 
-    const response = await author.request('POST', '/courts', buildSuggestion());
+    const response = await author.sendRequest('POST', '/courts', buildSuggestion());
 
     expect(response.status).toBe(429);
     expect(Number(response.headers.get('Retry-After'))).toBeGreaterThan(0);
@@ -146,7 +146,9 @@ describe('a session at a directory court', () => {
 
     await approveCourt(server.database, id, SPRINGFIELD);
 
-    expect((await otherPlayer.pull()).sessions).toMatchObject([{ courtId: id, courtName: name }]);
+    expect((await otherPlayer.pullHistory()).sessions).toMatchObject([
+      { courtId: id, courtName: name },
+    ]);
   });
 
   it('is sent again with the name as free text when the court is rejected', async () => {
@@ -155,7 +157,7 @@ describe('a session at a directory court', () => {
 
     await rejectCourt(server.database, id);
 
-    expect((await otherPlayer.pull(cursor)).sessions).toMatchObject([
+    expect((await otherPlayer.pullHistory(cursor)).sessions).toMatchObject([
       { courtId: null, courtText: name, courtName: name },
     ]);
   });
@@ -166,7 +168,7 @@ describe('a session at a directory court', () => {
 
     await importCourt('mill', 'New Mill');
 
-    expect((await otherPlayer.pull(cursor)).sessions).toMatchObject([
+    expect((await otherPlayer.pullHistory(cursor)).sessions).toMatchObject([
       { courtId: id, courtName: 'New Mill' },
     ]);
   });
@@ -177,7 +179,9 @@ describe('a session at a directory court', () => {
 
     await logSession(author, [], { courtId: id, courtText: name });
 
-    expect((await author.pull()).sessions).toMatchObject([{ courtId: null, courtName: name }]);
+    expect((await author.pullHistory()).sessions).toMatchObject([
+      { courtId: null, courtName: name },
+    ]);
   });
 
   it('gets the new name when it is saved while an import renames the court', async () => {
@@ -188,7 +192,7 @@ describe('a session at a directory court', () => {
       () => importCourt('dock', 'New Dock'),
     ]);
 
-    expect((await author.pull()).sessions).toMatchObject([{ courtText: 'New Dock' }]);
+    expect((await author.pullHistory()).sessions).toMatchObject([{ courtText: 'New Dock' }]);
   });
 
   it('keeps the new name when a player hides it while an import renames the court', async () => {
@@ -200,17 +204,21 @@ describe('a session at a directory court', () => {
       () => saveRecord(author, 'session_players', { sessionId: session.id, hidden: true }),
     ]);
 
-    expect((await author.pull()).sessions).toMatchObject([{ courtText: 'New Pier', hidden: true }]);
+    expect((await author.pullHistory()).sessions).toMatchObject([
+      { courtText: 'New Pier', hidden: true },
+    ]);
   });
 
   it('keeps an approved court when its author deletes their account', async () => {
     const { id, name } = await suggestCourt();
     await approveCourt(server.database, id, SPRINGFIELD);
     const session = buildCasualSession(otherPlayer.id, [], { courtId: id });
-    await otherPlayer.save(createPut('sessions', session));
+    await otherPlayer.saveWrites(createPut('sessions', session));
 
     await author.requestBody('DELETE', '/me');
 
-    expect((await otherPlayer.pull()).sessions).toMatchObject([{ courtId: id, courtName: name }]);
+    expect((await otherPlayer.pullHistory()).sessions).toMatchObject([
+      { courtId: id, courtName: name },
+    ]);
   });
 });

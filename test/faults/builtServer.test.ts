@@ -27,7 +27,7 @@ async function startBlockedWrite(target) {
   const savedSession = await saveRecord(client, 'sessions', buildCasualSession(alex.id));
   const write = createPut('sessions', buildCasualSession(alex.id));
   const block = await blockCommits(deployment.database.url);
-  const response = client.request('POST', '/sync', [write]).catch(() => 'connection lost');
+  const response = client.sendRequest('POST', '/sync', [write]).catch(() => 'connection lost');
   await block.waitForBlocked(1);
   return { alex, write, block, response, sessionIds: getIds([savedSession, write.payload]) };
 }
@@ -55,7 +55,7 @@ describe('the built server', () => {
       await logSession(alex, partners),
     ];
     const dana = await signUp(server, { email: partners[0].email });
-    expect(getIds((await dana.pull()).sessions)).toEqual(getIds(sessions));
+    expect(getIds((await dana.pullHistory()).sessions)).toEqual(getIds(sessions));
   });
 
   it('sends a text as mail to the SMS gateway', async () => {
@@ -115,10 +115,10 @@ describe('the built server', () => {
     await killedServer.stop('SIGKILL');
     await block.release();
     expect(await response).toBe('connection lost');
-    expect((await alex.pull()).sessions).toHaveLength(1);
+    expect((await alex.pullHistory()).sessions).toHaveLength(1);
 
-    await alex.save(write);
-    expect(getIds((await alex.pull()).sessions)).toEqual(sessionIds);
+    await alex.saveWrites(write);
+    expect(getIds((await alex.pullHistory()).sessions)).toEqual(sessionIds);
   });
 
   it('answers 503 when its database connections are cut mid-write, and takes the retry', async () => {
@@ -127,8 +127,8 @@ describe('the built server', () => {
     await block.release();
     expectRetryable(await response);
 
-    await alex.save(write);
-    expect(getIds((await alex.pull()).sessions)).toEqual(sessionIds);
+    await alex.saveWrites(write);
+    expect(getIds((await alex.pullHistory()).sessions)).toEqual(sessionIds);
   });
 
   it('logs a failed rollback as JSON', async () => {
@@ -150,13 +150,13 @@ describe('the built server', () => {
     await allowConnections(false);
     await terminateConnections();
     const responses = [
-      await alex.request('GET', '/healthz'),
-      await alex.request('GET', '/history'),
+      await alex.sendRequest('GET', '/healthz'),
+      await alex.sendRequest('GET', '/history'),
     ];
     await allowConnections(true);
 
     responses.forEach(expectRetryable);
-    expect((await alex.request('GET', '/history')).status).toBe(200);
+    expect((await alex.sendRequest('GET', '/history')).status).toBe(200);
   });
 
   it('answers 503 while the mail server is down, and those requests use no quota', async () => {
@@ -164,7 +164,9 @@ describe('the built server', () => {
     await deployment.mail.stop();
     const responses = [];
     while (responses.length < 6)
-      responses.push(await createApiClient(server.url).request('POST', '/auth/code', { email }));
+      responses.push(
+        await createApiClient(server.url).sendRequest('POST', '/auth/code', { email }),
+      );
     await deployment.mail.start();
 
     responses.forEach(expectRetryable);
@@ -174,9 +176,9 @@ describe('the built server', () => {
   it('logs no code, token or contact, through requests and failures alike', async () => {
     const alex = await signUp(server);
     await deployment.mail.stop();
-    await alex.request('POST', '/auth/code', { phone: '+12025550143' });
+    await alex.sendRequest('POST', '/auth/code', { phone: '+12025550143' });
     await deployment.mail.start();
-    await alex.request('GET', `/${alex.email}?token=${alex.token}`);
+    await alex.sendRequest('GET', `/${alex.email}?token=${alex.token}`);
     await vi.waitUntil(() => server.logEntries.at(-1).status === 404, WAIT_TIMEOUT_MS);
 
     const output = JSON.stringify([server.logEntries, server.errorLines]);

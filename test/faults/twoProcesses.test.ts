@@ -25,7 +25,7 @@ describe('two server processes on one database', () => {
   async function writeRandomly(account, accounts, replica, random) {
     const otherEmails = accounts.filter((other) => other !== account).map(({ email }) => email);
     const partners = otherEmails.map((email) => buildPartner({ email }));
-    await account.save(...partners.map((partner) => createPut('partners', partner)));
+    await account.saveWrites(...partners.map((partner) => createPut('partners', partner)));
     const sessions = [];
 
     async function addSession(client) {
@@ -38,7 +38,7 @@ describe('two server processes on one database', () => {
           'sessions',
           Object.assign(random.pickItem(sessions), { durationMin: random.nextInteger(5, 600) }),
         ),
-      (client) => client.save(createDelete('sessions', sessions.pop().id)),
+      (client) => client.saveWrites(createDelete('sessions', sessions.pop().id)),
       (client) => saveRecord(client, 'users', { displayName: random.nextUuid() }),
       (client) =>
         saveRecord(client, 'partners', {

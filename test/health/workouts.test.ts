@@ -147,7 +147,7 @@ test('a session that a partner logged is not written', async () => {
   const creator = await signUp(server);
   const partner = buildPartner({ email: phone.email });
   const session = buildCasualSession(creator.id, [partner.id]);
-  await creator.save(createPut('partners', partner), createPut('sessions', session));
+  await creator.saveWrites(createPut('partners', partner), createPut('sessions', session));
 
   await phone.sync();
 

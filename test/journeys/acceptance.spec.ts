@@ -164,5 +164,5 @@ test('acceptance 9: an offline session is "Not synced" until the connection retu
   await expect(getSessionCards(device.page)).toContainText('Not synced');
   await device.setOffline(false);
   await expect(getSessionCards(device.page)).not.toContainText('Not synced');
-  expect((await alex.pull()).sessions).toHaveLength(1);
+  expect((await alex.pullHistory()).sessions).toHaveLength(1);
 });

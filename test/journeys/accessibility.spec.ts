@@ -60,7 +60,7 @@ for (const display of DISPLAYS) {
       openDevice,
     }) => {
       const account = await signUp(server, { displayName: 'A'.repeat(40) });
-      await account.save(
+      await account.saveWrites(
         ...LONG_NAMES.map((name) => createPut('partners', buildPartner({ name }))),
       );
       const { page } = await openDevice({ ...display, account });

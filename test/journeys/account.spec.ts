@@ -41,7 +41,7 @@ test.describe('code entry', () => {
   test('leads to proving a phone, which brings the sessions logged with it', async ({ server }) => {
     const alex = await signUpAlex(server);
     const partner = buildPartner({ phone: PHONE });
-    await alex.save(createPut('partners', partner));
+    await alex.saveWrites(createPut('partners', partner));
     await alex.saveSession(buildCasualSession(alex.id, [partner.id]));
     await getField(page, 'Code').fill(server.mail.getLatestCode(EMAIL));
     await getField(page, 'Your name').fill('Sam');
@@ -69,7 +69,7 @@ test('a player changes their display name', async ({ server, openDevice }) => {
   await openProfileRow(page, 'Alex');
   await getField(page, 'Your name').fill('  Alex  R ');
   await tapButton(page, 'Save');
-  await expect.poll(async () => (await alex.pull()).user.displayName).toBe('Alex R');
+  await expect.poll(async () => (await alex.pullHistory()).user.displayName).toBe('Alex R');
 });
 
 test('signing out warns of unsynced work', async ({ server, openDevice }) => {
@@ -109,5 +109,5 @@ test('deleting an account says how many shared sessions vanish', async ({ server
   await expect(page.getByRole('alertdialog')).toContainText('1 shared session that you logged');
   await answerDialog(page, 'Delete account');
   await expect(getButton(page, 'Send code')).toBeVisible();
-  expect((await dana.pull()).sessions).toEqual([]);
+  expect((await dana.pullHistory()).sessions).toEqual([]);
 });

@@ -16,10 +16,10 @@ export async function signUpAlex(server) {
     buildPartner({ name, email: name === 'Dana' ? DANA_EMAIL : null }),
   );
   const partnerIds = partners.map((partner) => partner.id);
-  await client.save(...partners.map((partner) => createPut('partners', partner)));
+  await client.saveWrites(...partners.map((partner) => createPut('partners', partner)));
 
   async function saveSession(session) {
-    await client.save(createPut('sessions', session));
+    await client.saveWrites(createPut('sessions', session));
     return session;
   }
 

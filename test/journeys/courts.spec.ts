@@ -92,7 +92,7 @@ test('Log session here saves a session at that directory court', async ({
   await getButton(page, 'Save').click();
 
   await expect
-    .poll(async () => (await player.pull()).sessions)
+    .poll(async () => (await player.pullHistory()).sessions)
     .toMatchObject([{ courtId: court.id, courtName: court.name }]);
 });
 

@@ -53,15 +53,15 @@ test('worked case 14: editing only the duration keeps the players and the start'
 }) => {
   const alex = await signUpAlex(server);
   await alex.saveSession(buildCasualSession(alex.id, alex.partnerIds));
-  await alex.save(createDelete('partners', alex.partnerIds[1]));
-  const [original] = (await alex.pull()).sessions;
+  await alex.saveWrites(createDelete('partners', alex.partnerIds[1]));
+  const [original] = (await alex.pullHistory()).sessions;
   const { page } = await openDevice({ account: alex });
   await getSessionCards(page).click();
   await tapButton(page, 'Edit');
   await page.getByRole('radio', { name: '90 min' }).click();
   await tapButton(page, 'Save');
   await expect
-    .poll(async () => (await alex.pull()).sessions)
+    .poll(async () => (await alex.pullHistory()).sessions)
     .toEqual([{ ...original, durationMin: 90, updatedAt: expect.any(String) }]);
 });
 
@@ -87,7 +87,7 @@ test('the creator deletes a session for everyone', async ({ server, openDevice }
   await expect(page.getByRole('alertdialog')).toContainText('for you and Dana');
   await answerDialog(page, 'Delete');
   await expect(getHeading(page, 'No sessions yet')).toBeVisible();
-  await expect.poll(async () => (await dana.pull()).sessions).toEqual([]);
+  await expect.poll(async () => (await dana.pullHistory()).sessions).toEqual([]);
 });
 
 test.describe('hiding a shared session', () => {

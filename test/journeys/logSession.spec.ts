@@ -15,8 +15,8 @@ import {
 import { expect, test } from './support/fixtures';
 
 async function waitForOnlySession(account) {
-  await expect.poll(async () => (await account.pull()).sessions).toHaveLength(1);
-  return (await account.pull()).sessions[0];
+  await expect.poll(async () => (await account.pullHistory()).sessions).toHaveLength(1);
+  return (await account.pullHistory()).sessions[0];
 }
 
 test('a repeat session takes 3 taps from Home and no keyboard', async ({ server, openDevice }) => {
@@ -135,7 +135,7 @@ test('the form says when a partner has already logged the outing', async ({
 }) => {
   const alex = await signUpAlex(server);
   const dana = await signUpDana(server);
-  await dana.save(createPut('partners', buildPartner({ name: 'Alex', email: alex.email })));
+  await dana.saveWrites(createPut('partners', buildPartner({ name: 'Alex', email: alex.email })));
   await alex.saveSessionWithDana({ startedAt: new Date(Date.now() - HOUR_MS).toISOString() });
   const { page } = await openDevice({ account: dana });
   await tapButton(page, 'Log session');

@@ -20,8 +20,9 @@ test.describe('Partners', () => {
   let device;
   let page;
 
-  const countDanaSessions = async () => (await dana.pull()).sessions.length;
-  const listPartnerEmails = async () => (await alex.pull()).partners.map(({ email }) => email);
+  const countDanaSessions = async () => (await dana.pullHistory()).sessions.length;
+  const listPartnerEmails = async () =>
+    (await alex.pullHistory()).partners.map(({ email }) => email);
 
   test.beforeEach(async ({ server, openDevice }) => {
     dana = await signUpDana(server);
@@ -93,7 +94,7 @@ test.describe('worked case 13: a partner name that another device added first', 
   let page;
 
   const listPlayerNames = async () =>
-    (await alex.pull()).sessions.flatMap(({ players }) => players.map(({ name }) => name));
+    (await alex.pullHistory()).sessions.flatMap(({ players }) => players.map(({ name }) => name));
 
   test.beforeEach(async ({ server, openDevice }) => {
     alex = await signUpAlex(server);
@@ -101,7 +102,7 @@ test.describe('worked case 13: a partner name that another device added first', 
     page = device.page;
     await expect(getText(page, 'No sessions yet')).toBeVisible();
     await device.setOffline(true);
-    await alex.save(createPut('partners', buildPartner({ name: 'Sam' })));
+    await alex.saveWrites(createPut('partners', buildPartner({ name: 'Sam' })));
     await tapButton(page, 'Log session');
     await addPartnerInPlace(page, 'sam');
     await tapButton(page, 'Save');

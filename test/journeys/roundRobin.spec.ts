@@ -50,7 +50,7 @@ test('Start is blocked with its reason for two players and for five', async ({
   openDevice,
 }) => {
   const alex = await signUpAlex(server);
-  await alex.save(createPut('partners', buildPartner({ name: 'Sam' })));
+  await alex.saveWrites(createPut('partners', buildPartner({ name: 'Sam' })));
   const { page } = await openDevice({ account: alex });
   await tapButton(page, 'Start round robin');
   await togglePartners(page, ['Sam']);
@@ -64,7 +64,7 @@ test('Start is blocked with its reason for two players and for five', async ({
 test('two partners linked to one account cannot both be picked', async ({ server, openDevice }) => {
   const { email } = await signUpDana(server);
   const alex = await signUpAlex(server);
-  await alex.save(createPut('partners', buildPartner({ name: 'Dee', email })));
+  await alex.saveWrites(createPut('partners', buildPartner({ name: 'Dee', email })));
   const { page } = await openDevice({ account: alex });
   await tapButton(page, 'Start round robin');
   await togglePartners(page, ['Dee']);

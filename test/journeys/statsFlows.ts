@@ -38,13 +38,13 @@ export async function savePartners(account, partners: (string | object)[]): Prom
   const payloads = partners.map((partner) =>
     buildPartner(typeof partner === 'string' ? { name: partner } : partner),
   );
-  await account.save(...payloads.map((payload) => createPut('partners', payload)));
+  await account.saveWrites(...payloads.map((payload) => createPut('partners', payload)));
   return payloads.map((payload) => payload.id);
 }
 
 function saveSession(account, session, daysAgo: number) {
   const startedAt = new Date(Date.now() - daysAgo * DAY_MS).toISOString();
-  return account.save(createPut('sessions', { ...session, startedAt }));
+  return account.saveWrites(createPut('sessions', { ...session, startedAt }));
 }
 
 export function saveCasualSession(

@@ -84,7 +84,7 @@ test('people with different names can be joined, synced and separated again', as
   await waitForSheetClosed(page);
   await expect(getHeading(page, 'Coach')).toBeVisible();
   await expect(getSessionCards(page)).toHaveCount(2);
-  await expect.poll(async () => (await alex.pull()).personAliases).toHaveLength(1);
+  await expect.poll(async () => (await alex.pullHistory()).personAliases).toHaveLength(1);
 
   await tapButton(page, 'Separate Marco. From Dana’s sessions');
   await tapButton(page, 'Back');
@@ -125,7 +125,7 @@ test('one tap adds a player from a shared session as a linked partner, with no c
 
   await expect(getButton(page, 'Add as partner')).toBeHidden();
   await expect
-    .poll(async () => (await alex.pull()).partners)
+    .poll(async () => (await alex.pullHistory()).partners)
     .toMatchObject([{ name: 'Dana', linkedUserId: dana.id, email: null, phone: null }]);
 });
 
@@ -161,7 +161,7 @@ test('joining a partner to the account of that name gives it their past sessions
   await answerDialog(page, 'Join and share');
 
   await expectPersonRows(page, ['Dana 2 sessions', 'Marco 1 session Dana’s partner']);
-  await expect.poll(async () => (await dana.pull()).sessions).toHaveLength(2);
+  await expect.poll(async () => (await dana.pullHistory()).sessions).toHaveLength(2);
 });
 
 test('someone whose name another partner has is added under a different name', async ({

@@ -15,7 +15,7 @@ const COURT = {
 describe('the in-memory backend', () => {
   let backend, alex;
   const renameUser = () =>
-    alex.request('POST', '/sync', [createPut('users', { displayName: 'Alex' })]);
+    alex.sendRequest('POST', '/sync', [createPut('users', { displayName: 'Alex' })]);
 
   beforeEach(async () => {
     backend = await startMemoryBackend({ courts: [COURT] });
@@ -26,7 +26,7 @@ describe('the in-memory backend', () => {
   it('fails the given number of requests to the given path', async () => {
     backend.failRequests({ status: 503, count: 1, path: '/sync' });
     const responses = [
-      await alex.request('GET', '/history'),
+      await alex.sendRequest('GET', '/history'),
       await renameUser(),
       await renameUser(),
     ];
@@ -39,7 +39,7 @@ describe('the in-memory backend', () => {
   ])('closes the connection for %s, leaving the name %s', async (status, displayName) => {
     backend.failRequests({ status, count: 1 });
     await expect(renameUser()).rejects.toThrow('fetch failed');
-    expect((await alex.pull()).user.displayName).toBe(displayName);
+    expect((await alex.pullHistory()).user.displayName).toBe(displayName);
   });
 
   it('delays a request until its clock has advanced', async () => {

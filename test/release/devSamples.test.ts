@@ -15,13 +15,15 @@ beforeAll(async () => {
 afterEach(() => vi.unstubAllEnvs());
 
 test('the first test login has sessions logged by each sample account', async () => {
-  const { sessions } = await (await signUp(server, { email: 'alex@example.com' })).pull();
+  const { sessions } = await (await signUp(server, { email: 'alex@example.com' })).pullHistory();
 
   expect(new Set(sessions.map((session) => session.creatorId)).size).toBe(4);
 });
 
 test('the partner without an account finds past sessions on signing up', async () => {
-  const { user, sessions } = await (await signUp(server, { email: 'sam@example.com' })).pull();
+  const { user, sessions } = await (
+    await signUp(server, { email: 'sam@example.com' })
+  ).pullHistory();
 
   expect(user.displayName).toBeNull();
   expect(sessions.length).toBeGreaterThan(10);
@@ -29,13 +31,15 @@ test('the partner without an account finds past sessions on signing up', async (
 
 test('a second start changes nothing, even after a sample was deleted', async () => {
   const alex = await signUp(server, { email: 'alex@example.com' });
-  const ownSession = (await alex.pull()).sessions.find(({ creatorId }) => creatorId === alex.id);
-  await alex.save(createDelete('sessions', ownSession.id));
-  const history = await alex.pull();
+  const ownSession = (await alex.pullHistory()).sessions.find(
+    ({ creatorId }) => creatorId === alex.id,
+  );
+  await alex.saveWrites(createDelete('sessions', ownSession.id));
+  const history = await alex.pullHistory();
 
   await seedSamples(server.database);
 
-  expect(await alex.pull()).toEqual(history);
+  expect(await alex.pullHistory()).toEqual(history);
 });
 
 test.each([

@@ -22,10 +22,11 @@ describe('POST /auth/apple', () => {
   afterEach(() => vi.restoreAllMocks());
 
   const postCredential = (credential) =>
-    createApiClient(server.url).request('POST', '/auth/apple', credential);
+    createApiClient(server.url).sendRequest('POST', '/auth/apple', credential);
   const signIn = async (claims, fields = {}) =>
     (await postCredential({ ...(await apple.createCredential(claims)), ...fields })).body;
-  const deleteAccount = ({ token }) => createApiClient(server.url, token).request('DELETE', '/me');
+  const deleteAccount = ({ token }) =>
+    createApiClient(server.url, token).sendRequest('DELETE', '/me');
 
   it('identifies an account by subject, and keeps the name from the first sign-in', async () => {
     const sub = randomUUID();
@@ -64,7 +65,7 @@ describe('POST /auth/apple', () => {
     const partner = await addPartner(alex, { email: createEmail() });
     await logSession(alex, [partner]);
     const { token } = await signIn({ email: partner.email, email_verified: true });
-    expect((await createApiClient(server.url, token).pull()).sessions).toHaveLength(1);
+    expect((await createApiClient(server.url, token).pullHistory()).sessions).toHaveLength(1);
   });
 
   async function createUnsignedCredential() {

@@ -28,13 +28,13 @@ describe.each(['1.0.0'])('a database from release %s', (release) => {
 
   it('continues from a saved cursor', async () => {
     const session = await logSession(dana);
-    const page = await dana.pull(history.cursor);
+    const page = await dana.pullHistory(history.cursor);
     expect(getIds(page.sessions)).toContain(session.id);
     expect(page).toMatchObject({ user: history.user, partners: [] });
   });
 
   it('recognises a write that it had applied', async () => {
-    expect(await dana.push([appliedWrite])).toMatchObject([{ ok: true }]);
+    expect(await dana.pushWrites([appliedWrite])).toMatchObject([{ ok: true }]);
   });
 
   it('keeps a deleted session deleted', async () => {
@@ -43,7 +43,7 @@ describe.each(['1.0.0'])('a database from release %s', (release) => {
 
   it('links a stored partner who signs up now', async () => {
     const sam = await signUp(server, { email: 'sam@example.com' });
-    expect((await sam.pull()).sessions).toMatchObject([{ kind: 'round_robin' }]);
+    expect((await sam.pullHistory()).sessions).toMatchObject([{ kind: 'round_robin' }]);
   });
 
   it('finds a stored court', async () => {

@@ -19,7 +19,7 @@ beforeEach(() => runSql('DELETE FROM rate_limits'));
 afterEach(() => vi.useRealTimers());
 
 function requestCode(email, forwardedFor = '192.0.2.1') {
-  return createApiClient(server.url).request(
+  return createApiClient(server.url).sendRequest(
     'POST',
     '/auth/code',
     { email },
@@ -70,8 +70,10 @@ describe('limits on codes', () => {
 
   it('promises and sends no text without an SMS gateway', async () => {
     const alex = await signUp(server);
-    expect((await alex.pull()).user.canVerifyPhone).toBe(false);
-    expect((await alex.request('POST', '/auth/code', { phone: createPhone() })).status).toBe(503);
+    expect((await alex.pullHistory()).user.canVerifyPhone).toBe(false);
+    expect((await alex.sendRequest('POST', '/auth/code', { phone: createPhone() })).status).toBe(
+      503,
+    );
   });
 });
 
@@ -80,7 +82,7 @@ describe('limits on writes', () => {
     const alex = await signUp(server, { displayName: 'Alex' });
     await runSql("UPDATE rate_limits SET points = 49999 WHERE key LIKE 'writes:%'");
     const pushWrites = (length) =>
-      alex.request(
+      alex.sendRequest(
         'POST',
         '/sync',
         Array.from({ length }, () => createPut('users', {})),
@@ -94,10 +96,10 @@ describe('limits on writes', () => {
     const alex = await signUp(server);
     const partners = Array.from({ length: 500 }, () => buildPartner({ email: createEmail() }));
     const writes = partners.map((partner) => createPut('partners', partner));
-    while (writes.length > 0) await alex.save(...writes.splice(0, 200));
+    while (writes.length > 0) await alex.saveWrites(...writes.splice(0, 200));
 
     const extraWrite = createPut('partners', buildPartner({ phone: createPhone() }));
-    expect((await alex.request('POST', '/sync', [extraWrite])).status).toBe(429);
+    expect((await alex.sendRequest('POST', '/sync', [extraWrite])).status).toBe(429);
     expect(await putRecord(alex, 'partners', { ...partners[0], name: 'Sam' })).toMatchObject({
       ok: true,
     });
@@ -111,7 +113,7 @@ describe('limits on writes', () => {
       [alex.id],
     );
     const writes = [createPut('partners', buildPartner()), createPut('partners', buildPartner())];
-    expect(await alex.push(writes)).toMatchObject([{ ok: true }, { error: 'partner_limit' }]);
+    expect(await alex.pushWrites(writes)).toMatchObject([{ ok: true }, { error: 'partner_limit' }]);
   });
 
   it.each([
@@ -119,7 +121,7 @@ describe('limits on writes', () => {
     ['/sync', 4 * 1024 * 1024],
   ])('reads a body for %s of up to %i bytes', async (path, byteCount) => {
     const alex = await signUp(server);
-    const postBody = (length) => alex.request('POST', path, Buffer.from('{}'.padEnd(length)));
+    const postBody = (length) => alex.sendRequest('POST', path, Buffer.from('{}'.padEnd(length)));
     expect([(await postBody(byteCount)).status, (await postBody(byteCount + 1)).status]).toEqual([
       422, 413,
     ]);
@@ -130,7 +132,7 @@ describe('limits on writes', () => {
     const partnerIds = [(await addPartner(alex)).id, (await addPartner(alex)).id];
     async function countQueries(length) {
       const query = vi.spyOn(server.database.sequelize, 'query');
-      await alex.save(
+      await alex.saveWrites(
         ...Array.from({ length }, () =>
           createPut('sessions', buildRoundRobin(alex.id, partnerIds)),
         ),

@@ -140,7 +140,7 @@ describe('malformed requests', () => {
     ],
   ])('POST %s gives no 5xx for malformed fields, case %$', async (path, createBody) => {
     for (const json of pickSamples(createMutations(createBody))) {
-      expectHandled(await alex.request('POST', path, Buffer.from(json)), json);
+      expectHandled(await alex.sendRequest('POST', path, Buffer.from(json)), json);
     }
   });
 
@@ -155,7 +155,7 @@ describe('malformed requests', () => {
   ])('GET %s gives no 5xx for malformed text', async (prefix) => {
     const texts = MALFORMED_TEXTS.map((text) => encodeURIComponent(text.toWellFormed()));
     for (const text of [...texts, '%', '%ED%A0%80']) {
-      expectHandled(await alex.request('GET', prefix + text), text);
+      expectHandled(await alex.sendRequest('GET', prefix + text), text);
     }
   });
 
@@ -179,7 +179,7 @@ describe('malformed requests', () => {
       ['email=a', { 'Content-Type': 'text/plain' }],
       ['', {}],
     ]) {
-      expectHandled(await client.request(method, path, Buffer.from(text), headers), text);
+      expectHandled(await client.sendRequest(method, path, Buffer.from(text), headers), text);
     }
   });
 });

@@ -36,7 +36,7 @@ describe('concurrent transactions', () => {
         () => logSession(alex, [partner]),
         () => signUp(server, { email: partner.email }),
       ]);
-      expect((await dana.pull()).sessions).toHaveLength(1);
+      expect((await dana.pullHistory()).sessions).toHaveLength(1);
     });
 
     it('link a partner who is added while they sign up', async () => {
@@ -46,7 +46,7 @@ describe('concurrent transactions', () => {
         () => addPartner(alex, { email }),
         () => signUp(server, { email }),
       ]);
-      expect((await alex.pull()).partners).toMatchObject([{ linkedUserId: dana.id }]);
+      expect((await alex.pullHistory()).partners).toMatchObject([{ linkedUserId: dana.id }]);
     });
 
     it.each([
@@ -58,7 +58,7 @@ describe('concurrent transactions', () => {
         const scenario = await createSharedSession(server);
         const { alex, dana } = scenario;
         await runActions([() => write(scenario), () => dana.requestBody('DELETE', '/me')]);
-        expect(JSON.stringify(await alex.pull())).not.toContain(dana.id);
+        expect(JSON.stringify(await alex.pullHistory())).not.toContain(dana.id);
       },
     );
 
@@ -81,8 +81,8 @@ describe('concurrent transactions', () => {
     const { dana } = await createSharedSession(server);
     const write = createPut('sessions', buildCasualSession(dana.id));
     const responses = await overlapActions(server.databaseUrl, [
-      () => dana.request('DELETE', '/me'),
-      () => dana.request('POST', '/sync', [write]),
+      () => dana.sendRequest('DELETE', '/me'),
+      () => dana.sendRequest('POST', '/sync', [write]),
     ]);
     expect(responses).toMatchObject([{ status: 204 }, { status: 401 }]);
   });

@@ -39,7 +39,7 @@ describe('sessions', () => {
     await device.sync();
 
     expect(getIds(device.getSnapshot().endedSessions)).toEqual([session.id]);
-    expect(getIds((await device.api.pull()).sessions)).toEqual([session.id]);
+    expect(getIds((await device.api.pullHistory()).sessions)).toEqual([session.id]);
   });
 
   it('worked case 14: editing the duration keeps the players and the start', async () => {
@@ -51,7 +51,7 @@ describe('sessions', () => {
     await editSession(creator, session.id, { durationMin: 90 });
     await creator.sync();
 
-    const [storedSession] = (await creator.api.pull()).sessions;
+    const [storedSession] = (await creator.api.pullHistory()).sessions;
     expect(storedSession).toMatchObject({ players, startedAt, utcOffsetMin, durationMin: 90 });
   });
 
@@ -181,7 +181,7 @@ describe('partners', () => {
     await savePartner(device, { ...first, name: 'Sam' });
     await device.sync();
 
-    const { partners } = await device.api.pull();
+    const { partners } = await device.api.pullHistory();
     const namesById = Object.fromEntries(partners.map(({ id, name }) => [id, name]));
     expect(namesById).toEqual({ [first.id]: 'Sam', [second.id]: 'Dana' });
   });
@@ -221,7 +221,7 @@ describe('people', () => {
     await viewer.account.actions.createPersonAlias(guest.id, ownPartner.id);
     await viewer.sync();
 
-    expect((await viewer.api.pull()).personAliases).toMatchObject([
+    expect((await viewer.api.pullHistory()).personAliases).toMatchObject([
       { fromPartnerId: guest.id, toPartnerId: ownPartner.id },
     ]);
   });

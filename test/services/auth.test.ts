@@ -49,10 +49,10 @@ describe('signing in', () => {
     { displayName: 'Alex', expected: true },
     { displayName: null, expected: false },
   ])(
-    'sets the arrival notice to $expected when Apple supplies the name $displayName',
+    'sets the first-run preferences to $expected when Apple supplies the name $displayName',
     async ({ displayName, expected }) => {
-      const { token, pull } = await signUp(getServer(), { displayName: 'Alex' });
-      const { user } = await pull();
+      const { token, pullHistory } = await signUp(getServer(), { displayName: 'Alex' });
+      const { user } = await pullHistory();
       const device = await createDevice();
       device.network.interceptOnce('/auth/apple', () => ({ status: 200, body: { token, user } }));
       await device.launch();
@@ -60,7 +60,10 @@ describe('signing in', () => {
       const credential = { identityToken: 'jwt', authorizationCode: 'code', nonce: 'nonce' };
       await device.auth.signInWithApple({ ...credential, displayName });
 
-      expect(device.getSnapshot().preferences.showsArrivalNotice).toBe(expected);
+      expect(device.getSnapshot().preferences).toMatchObject({
+        showsArrivalNotice: expected,
+        needsProfileReview: expected,
+      });
     },
   );
 
@@ -111,8 +114,8 @@ describe('a 401', () => {
     await device.signIn(device.email);
     await device.sync();
 
-    const { pull } = await signUp(getServer(), { email: device.email });
-    expect(getIds((await pull()).sessions)).toEqual(getIds(sessions));
+    const { pullHistory } = await signUp(getServer(), { email: device.email });
+    expect(getIds((await pullHistory()).sessions)).toEqual(getIds(sessions));
   });
 
   it('worked case 11: another player sees and sends nothing of the first', async () => {
@@ -154,7 +157,7 @@ describe('signing out', () => {
 
     await device.auth.signOut();
 
-    const getStatus = async () => (await device.api.request('GET', '/history')).status;
+    const getStatus = async () => (await device.api.sendRequest('GET', '/history')).status;
     await expect.poll(getStatus, { interval: 1, timeout: 20_000 }).toBe(401);
   });
 
@@ -190,7 +193,7 @@ describe('deleting the account', () => {
     await device.auth.deleteAccount();
 
     expect([...device.storage.items.keys()]).toEqual([]);
-    expect((await device.api.request('GET', '/history')).status).toBe(401);
+    expect((await device.api.sendRequest('GET', '/history')).status).toBe(401);
   });
 
   async function deleteWithLostResponse() {

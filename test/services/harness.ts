@@ -80,7 +80,7 @@ export function editSession(device, sessionId: string, changes) {
 export async function seedServerSessions({ api, userId }, sessionCount: number) {
   const sessions = Array.from({ length: sessionCount }, () => buildCasualSession(userId));
   const writes = sessions.map((session) => createPut('sessions', session));
-  while (writes.length > 0) await api.save(...writes.splice(0, MAX_WRITES_PER_SYNC));
+  while (writes.length > 0) await api.saveWrites(...writes.splice(0, MAX_WRITES_PER_SYNC));
   return sessions;
 }
 
@@ -88,7 +88,7 @@ export const findKeys = ({ storage }, keyPart: string): string[] =>
   [...storage.items.keys()].filter((key) => key.includes(keyPart));
 
 export async function findServerSession({ api }, sessionId: string) {
-  return (await api.pull()).sessions.find(({ id }) => id === sessionId);
+  return (await api.pullHistory()).sessions.find(({ id }) => id === sessionId);
 }
 
 export async function discardOnlyRefusedWrite(device) {

@@ -74,7 +74,7 @@ describe('a clash of partner names', () => {
     await tablet.account.actions.replaceRefusedPartner(refused.id, existing.id);
     await tablet.sync();
 
-    expect((await dana.api.pull()).sessions).toHaveLength(2);
+    expect((await dana.api.pullHistory()).sessions).toHaveLength(2);
   });
 
   it('leaves one row in a casual session that named both partners', async () => {
@@ -92,7 +92,7 @@ describe('a clash of partner names', () => {
     const device = await createSignedInDevice();
     const partner = await savePartner(device, { name: 'Dan' });
     const existing = buildPartner({ name: 'Dana' });
-    await device.api.save(createPut('partners', existing));
+    await device.api.saveWrites(createPut('partners', existing));
     await savePartner(device, { ...partner, name: 'Dana' });
     await device.sync();
     const { id } = await logSession(device, [partner.id]);
@@ -125,7 +125,7 @@ describe('a clash of partner names', () => {
 
   it('keeps a partner whose refused rename is discarded before its creation is pulled', async () => {
     const device = await createSignedInDevice();
-    await device.api.save(createPut('partners', buildPartner({ name: 'Dana' })));
+    await device.api.saveWrites(createPut('partners', buildPartner({ name: 'Dana' })));
     const partner = await savePartner(device, { name: 'Dan' });
     await logSession(device, [partner.id]);
     await savePartner(device, { ...partner, name: 'Dana' });
@@ -164,13 +164,13 @@ describe('a clash of partner names', () => {
     await logSession(creator, [(await savePartner(creator, { email: viewer.email })).id]);
     await creator.sync();
     const { id } = await savePartner(viewer, { name: 'Alex', playedWithUserId: creator.userId });
-    await viewer.api.save(createPut('partners', buildPartner({ name: 'Alex' })));
+    await viewer.api.saveWrites(createPut('partners', buildPartner({ name: 'Alex' })));
     await viewer.sync();
 
     await savePartner(viewer, { id, name: 'Alex R' });
     await viewer.sync();
 
-    expect((await viewer.api.pull()).partners).toContainEqual(
+    expect((await viewer.api.pullHistory()).partners).toContainEqual(
       expect.objectContaining({ name: 'Alex R', linkedUserId: creator.userId }),
     );
   });
@@ -178,13 +178,13 @@ describe('a clash of partner names', () => {
   it('does not let a repeated request undo the rename that followed a clash', async () => {
     const device = await createSignedInDevice();
     const existing = buildPartner({ name: 'Dana' });
-    await device.api.save(createPut('partners', existing));
+    await device.api.saveWrites(createPut('partners', existing));
     const partner = await savePartner(device, { name: 'Dana' });
     await savePartner(device, { ...partner, name: 'Dana K' });
     device.network.interceptOnce('/sync', dropResponse);
 
     await device.account.sync.syncNow();
-    await device.api.save(createDelete('partners', existing.id));
+    await device.api.saveWrites(createDelete('partners', existing.id));
     await device.sync();
 
     expect(device.getSnapshot().partners).toMatchObject([{ name: 'Dana K' }]);

@@ -69,7 +69,7 @@ describe('a change that another device has overtaken', () => {
     const { device, session } = await createSyncedRoundRobin();
     await scoreMatch(device, session.id, 0);
 
-    await device.api.save(createDelete('sessions', session.id));
+    await device.api.saveWrites(createDelete('sessions', session.id));
     await device.sync();
 
     expect(device.account.store.getSession(session.id)).toBeUndefined();
@@ -80,7 +80,7 @@ describe('a change that another device has overtaken', () => {
     const { device, session } = await createSyncedRoundRobin();
     await scoreMatch(device, session.id, 0);
 
-    await device.api.save(createPut('sessions', finishRoundRobin(session)));
+    await device.api.saveWrites(createPut('sessions', finishRoundRobin(session)));
     await device.sync();
 
     expect(device.getSnapshot()).toMatchObject({
@@ -96,7 +96,7 @@ describe('a change that another device has overtaken', () => {
     const { id } = await logSession(device, [partner.id]);
     await device.sync();
     await savePartner(device, { ...partner, email: null });
-    await device.api.save(createDelete('partners', partner.id));
+    await device.api.saveWrites(createDelete('partners', partner.id));
     await device.sync();
 
     await discardOnlyRefusedWrite(device);
@@ -108,7 +108,7 @@ describe('a change that another device has overtaken', () => {
     const { device, session } = await createSyncedRoundRobin();
     await device.account.actions.updateViewerSessionState({ sessionId: session.id, hidden: true });
 
-    await device.api.save(createDelete('sessions', session.id));
+    await device.api.saveWrites(createDelete('sessions', session.id));
     await device.sync();
 
     expect(device.getSnapshot().syncStates.size).toBe(0);

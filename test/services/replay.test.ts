@@ -22,7 +22,7 @@ async function createSyncedAccount() {
     dana.id,
     danasPartners.map(({ id }) => id),
   );
-  await dana.save(
+  await dana.saveWrites(
     ...danasPartners.map((partner) => createPut('partners', partner)),
     createPut('sessions', sharedSession),
   );

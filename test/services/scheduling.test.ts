@@ -37,8 +37,8 @@ describe('after a save', () => {
 
   it('syncs again when the save came during a cycle', async () => {
     const device = await createSignedInDevice();
-    device.network.interceptOnce('/history', (_request, forward) =>
-      logSession(device).then(forward),
+    device.network.interceptOnce('/history', (_request, callBackend) =>
+      logSession(device).then(callBackend),
     );
     await device.sync();
 
@@ -77,7 +77,7 @@ describe('after a failure', () => {
 
     await runNextTimeout(device);
 
-    expect((await device.api.pull()).sessions).toHaveLength(1);
+    expect((await device.api.pullHistory()).sessions).toHaveLength(1);
   });
 
   it('waits at least as long as Retry-After', async () => {

@@ -197,11 +197,11 @@ describe('a damaged server copy', () => {
 
   it('is still pulled afresh when the app is killed during the repair', async () => {
     const { device, sessions } = await createDeviceWithSessions(2);
-    await device.api.save(createDelete('sessions', sessions[0].id));
+    await device.api.saveWrites(createDelete('sessions', sessions[0].id));
     truncateItem(device, '/buckets/');
     await device.launch();
-    device.network.interceptOnce('/history', async (_request, forward) => {
-      const { body } = await forward();
+    device.network.interceptOnce('/history', async (_request, callBackend) => {
+      const { body } = await callBackend();
       return { status: 200, body: { ...body, sessions: [], cursor: '0', more: true } };
     });
     device.storage.shouldReject = () =>

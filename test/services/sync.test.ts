@@ -39,7 +39,7 @@ describe('pushing', () => {
     await device.sync();
 
     expect(getIds(device.getSnapshot().endedSessions)).toEqual([id]);
-    expect(getIds((await device.api.pull()).sessions)).toEqual([id]);
+    expect(getIds((await device.api.pullHistory()).sessions)).toEqual([id]);
   });
 
   it('worked case 9: a session deleted offline stays deleted', async () => {
@@ -54,7 +54,7 @@ describe('pushing', () => {
     await device.launch();
 
     expect(device.getSnapshot().endedSessions).toEqual([]);
-    expect((await device.api.pull()).sessions).toEqual([]);
+    expect((await device.api.pullHistory()).sessions).toEqual([]);
   });
 
   it.each([
@@ -86,7 +86,7 @@ describe('pushing', () => {
     expect(await device.account.sync.syncNow()).toBe(false);
     await device.sync();
 
-    expect(getIds((await device.api.pull()).sessions)).toEqual([session.id]);
+    expect(getIds((await device.api.pullHistory()).sessions)).toEqual([session.id]);
   });
 
   it('sends at most 200 writes in a request', async () => {
@@ -128,8 +128,8 @@ describe('pushing', () => {
     const device = await createSignedInDevice();
     const { id } = await logSession(device, [], { durationMin: 30 });
     let deliverAbandonedRequest;
-    device.network.interceptOnce('/sync', (_request, forward) => {
-      deliverAbandonedRequest = forward;
+    device.network.interceptOnce('/sync', (_request, callBackend) => {
+      deliverAbandonedRequest = callBackend;
       return null;
     });
     await device.account.sync.syncNow();
@@ -138,7 +138,7 @@ describe('pushing', () => {
     await device.sync();
     await deliverAbandonedRequest();
 
-    expect((await device.api.pull()).sessions).toMatchObject([{ durationMin: 90 }]);
+    expect((await device.api.pullHistory()).sessions).toMatchObject([{ durationMin: 90 }]);
   });
 
   it('lets the last write to arrive win between two devices', async () => {
@@ -175,10 +175,10 @@ describe('pulling', () => {
     const device = await createSignedInDevice();
     const session = await logSession(device);
     await device.sync();
-    await device.api.save(createPut('sessions', { ...session, durationMin: 30 }));
-    device.network.interceptOnce('/history', async (_request, forward) => {
+    await device.api.saveWrites(createPut('sessions', { ...session, durationMin: 30 }));
+    device.network.interceptOnce('/history', async (_request, callBackend) => {
       await editSession(device, session.id, { durationMin: 90 });
-      return forward();
+      return callBackend();
     });
 
     await device.sync();
@@ -202,8 +202,8 @@ describe('pulling', () => {
     await seedServerSessions(device, 500);
     const { id } = await logSession(device);
     let pageCount = 0;
-    device.network.intercept = ({ path }, forward) =>
-      path === '/history' && ++pageCount === 2 ? null : forward();
+    device.network.intercept = ({ path }, callBackend) =>
+      path === '/history' && ++pageCount === 2 ? null : callBackend();
 
     expect(await device.account.sync.syncNow()).toBe(false);
 
@@ -213,7 +213,7 @@ describe('pulling', () => {
   it('pulls while the server takes no writes', async () => {
     const device = await createSignedInDevice();
     const remoteSession = buildCasualSession(device.userId);
-    await device.api.save(createPut('sessions', remoteSession));
+    await device.api.saveWrites(createPut('sessions', remoteSession));
     await logSession(device);
     device.network.interceptOnce('/sync', () => createErrorResponse(429));
 
@@ -225,15 +225,15 @@ describe('pulling', () => {
   it('pulls afresh when the server refuses the cursor', async () => {
     const device = await createSignedInDevice();
     const [keptSession, lostSession] = await seedServerSessions(device, 2);
-    device.network.interceptOnce('/history', async (_request, forward) => {
-      const { body } = await forward();
+    device.network.interceptOnce('/history', async (_request, callBackend) => {
+      const { body } = await callBackend();
       return { status: 200, body: { ...body, cursor: 'from-before-a-restore' } };
     });
     await device.sync();
-    await device.api.save(createDelete('sessions', lostSession.id));
+    await device.api.saveWrites(createDelete('sessions', lostSession.id));
     // A restored database has no tombstone for a record that it never held.
-    device.network.intercept = async (_request, forward) => {
-      const { status, body } = await forward();
+    device.network.intercept = async (_request, callBackend) => {
+      const { status, body } = await callBackend();
       return { status, body: { ...body, removed: [] } };
     };
 

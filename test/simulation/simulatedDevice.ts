@@ -42,29 +42,29 @@ export async function startSimulatedDevice(context, account) {
   const networkFaults: Record<string, Interceptor> = {
     dropRequest,
     dropResponse,
-    repeatRequest: (_request, forward) => forward().then(forward),
+    repeatRequest: (_request, callBackend) => callBackend().then(callBackend),
     failBeforeCommit: () => createErrorResponse(random.pickItem([408, 429, 500, 503])),
-    failAfterCommit: (_request, forward) => forward().then(() => createErrorResponse(502)),
+    failAfterCommit: (_request, callBackend) => callBackend().then(() => createErrorResponse(502)),
     rejectToken: () => createErrorResponse(401),
-    delayRequest(_request, forward) {
-      delayedRequests.push(forward);
+    delayRequest(_request, callBackend) {
+      delayedRequests.push(callBackend);
       return null;
     },
-    async actDuringRequest(_request, forward) {
-      const response = await forward();
+    async actDuringRequest(_request, callBackend) {
+      const response = await callBackend();
       await runPlayerStep();
       return response;
     },
     // The accounts are too small to fill a page, so this inserts one that holds no session.
-    async splitPage({ path, query }, forward) {
-      const { status, body } = await forward();
+    async splitPage({ path, query }, callBackend) {
+      const { status, body } = await callBackend();
       if (path !== '/history' || !query.has('since')) return { status, body };
       return { status, body: { ...body, sessions: [], cursor: query.get('since'), more: true } };
     },
   };
 
-  async function deliverRequest({ path, body: writes }, forward) {
-    const response = await forward();
+  async function deliverRequest({ path, body: writes }, callBackend) {
+    const response = await callBackend();
     if (path !== '/sync') return response;
     writes.forEach((write, index) => {
       const status = response.body[index]?.ok ? 200 : response.body[index]?.status;
@@ -76,14 +76,14 @@ export async function startSimulatedDevice(context, account) {
     return response;
   }
 
-  network.intercept = (request, forward) => {
-    if (request.path.startsWith('/auth/')) return forward();
+  network.intercept = (request, callBackend) => {
+    if (request.path.startsWith('/auth/')) return callBackend();
     if (isKilled) return null;
     const hasFault = context.areFaultsEnabled && random.nextBoolean(NETWORK_FAULT_PROBABILITY);
     const faultName = hasFault ? random.pickItem(Object.keys(networkFaults)) : null;
     logEvent(`${request.path} ${faultName ?? 'delivered'}`);
     const intercept = faultName ? networkFaults[faultName] : forwardRequest;
-    return intercept(request, () => deliverRequest(request, forward));
+    return intercept(request, () => deliverRequest(request, callBackend));
   };
 
   /** Rejects the storage call after the next `callCount`, and kills the app there if `kills`. */

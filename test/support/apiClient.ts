@@ -20,7 +20,7 @@ export const createEmail = () => `${randomUUID()}@example.com`;
 
 export function createApiClient(baseUrl: string, token?: string) {
   /** Resolves for any status. */
-  async function request(method: string, path: string, body?: unknown, headers = {}) {
+  async function sendRequest(method: string, path: string, body?: unknown, headers = {}) {
     const response = await fetch(baseUrl + path, {
       method,
       headers: {
@@ -36,16 +36,16 @@ export function createApiClient(baseUrl: string, token?: string) {
 
   /** Resolves with the body of a 2xx answer, and rejects for any other. */
   async function requestBody(method: string, path: string, body?: unknown) {
-    const response = await request(method, path, body);
+    const response = await sendRequest(method, path, body);
     if (response.status < 300) return response.body;
     throw new Error(`${method} ${path}: ${response.status} ${JSON.stringify(response.body)}`);
   }
 
-  const push = (writes) => requestBody('POST', '/sync', writes);
+  const pushWrites = (writes) => requestBody('POST', '/sync', writes);
 
-  /** Like `push`, but rejects when a write is refused. */
-  async function save(...writes) {
-    const refusal = (await push(writes)).find((result) => !result.ok);
+  /** Like `pushWrites`, but rejects when a write is refused. */
+  async function saveWrites(...writes) {
+    const refusal = (await pushWrites(writes)).find((result) => !result.ok);
     if (refusal) throw new Error(`A write was refused: ${JSON.stringify(refusal)}`);
   }
 
@@ -53,7 +53,7 @@ export function createApiClient(baseUrl: string, token?: string) {
     requestBody('GET', since ? `/history?since=${encodeURIComponent(since)}` : '/history');
 
   /** Follows the cursor to the last page, and concatenates the pages. */
-  async function pull(since?: string) {
+  async function pullHistory(since?: string) {
     const pages = [await pullPage(since)];
     while (pages.at(-1).more) pages.push(await pullPage(pages.at(-1).cursor));
     return {
@@ -65,7 +65,7 @@ export function createApiClient(baseUrl: string, token?: string) {
     };
   }
 
-  return { request, requestBody, push, save, pullPage, pull };
+  return { sendRequest, requestBody, pushWrites, saveWrites, pullPage, pullHistory };
 }
 
 /** Signs in with a mailed code, which creates the account when `email` is new. */
@@ -75,6 +75,6 @@ export async function signUp(backend, { email = createEmail(), displayName = und
   const code = backend.mail.getLatestCode(normalizeEmail(email));
   const { token, user } = await requestBody('POST', '/auth/verify', { email, code });
   const client = createApiClient(backend.url, token);
-  if (displayName) await client.save(createPut('users', { displayName }));
+  if (displayName) await client.saveWrites(createPut('users', { displayName }));
   return { ...client, token, id: user.id, email: user.email };
 }

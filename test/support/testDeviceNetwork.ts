@@ -17,15 +17,15 @@ interface ProxiedResponse {
   headers?: Headers;
 }
 
-/** `forward` sends the request to the backend. A result of null cuts the connection. */
+/** `callBackend` sends the request to the backend. A result of null cuts the connection. */
 export type Interceptor = (
   request: ProxiedRequest,
-  forward: () => Promise<ProxiedResponse>,
+  callBackend: () => Promise<ProxiedResponse>,
 ) => ProxiedResponse | null | Promise<ProxiedResponse | null>;
 
-export const forwardRequest: Interceptor = (_request, forward) => forward();
+export const forwardRequest: Interceptor = (_request, callBackend) => callBackend();
 export const dropRequest: Interceptor = () => null;
-export const dropResponse: Interceptor = (_request, forward) => forward().then(() => null);
+export const dropResponse: Interceptor = (_request, callBackend) => callBackend().then(() => null);
 
 export function createErrorResponse(status: number, headers = {}): ProxiedResponse {
   const body = { error: 'injected', message: `Injected status ${status}` };
@@ -43,8 +43,8 @@ export async function startDeviceNetwork(backend) {
     network.requests.push(request);
 
     const client = createApiClient(backend.url, incoming.headers.authorization?.split(' ')[1]);
-    const forward = () => client.request(incoming.method, incoming.url, body);
-    const response = await network.intercept(request, forward);
+    const callBackend = () => client.sendRequest(incoming.method, incoming.url, body);
+    const response = await network.intercept(request, callBackend);
     if (!response) return void outgoing.destroy();
     const retryAfter = response.headers?.get('Retry-After');
     outgoing.writeHead(response.status, retryAfter ? { 'Retry-After': retryAfter } : {});
@@ -59,10 +59,10 @@ export async function startDeviceNetwork(backend) {
     intercept: forwardRequest,
     /** Applies `interceptor` to the next request for `path` only. */
     interceptOnce(path: string, interceptor: Interceptor) {
-      network.intercept = (request, forward) => {
-        if (request.path !== path) return forward();
+      network.intercept = (request, callBackend) => {
+        if (request.path !== path) return callBackend();
         network.intercept = forwardRequest;
-        return interceptor(request, forward);
+        return interceptor(request, callBackend);
       };
     },
     getPushedBatches: () =>

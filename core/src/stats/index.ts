@@ -1,12 +1,6 @@
 export * from './aliases';
 export * from './buildPlayHistory';
-export {
-  getMonthIndex,
-  getMonthTotals,
-  listHistoryMonths,
-  MONTHS_PER_YEAR,
-  type HistoryFilter,
-} from './months';
+export { getMonthIndex, getMonthTotals, listHistoryMonths, MONTHS_PER_YEAR } from './months';
 export { compareNames } from './ordering';
 export { findPerson, listPeople, rankPartners, type PersonTotals } from './people';
 export * from './personStats';

@@ -5,8 +5,12 @@ export function getLinkableContact(partner: Partner, user: User): string | null 
   return partner.email ?? (user.canVerifyPhone ? partner.phone : null);
 }
 
+export function formatLinkableContactKinds({ canVerifyPhone }: User): string {
+  return canVerifyPhone ? 'e-mail or phone' : 'e-mail';
+}
+
 export function formatMissingContactHint(user: User): string {
-  return `Add their ${user.canVerifyPhone ? 'e-mail or phone' : 'e-mail'} so they get the credit`;
+  return `Add their ${formatLinkableContactKinds(user)} so they get the credit`;
 }
 
 export function formatInvitation(partner: Partner, user: User): string {

@@ -47,8 +47,10 @@ export function SignedOutStack() {
 }
 
 export function SignedInStack() {
-  const hasDisplayName = useAccountSelector(({ user }) => user.displayName !== null);
-  if (!hasDisplayName) {
+  const isFirstRun = useAccountSelector(
+    ({ user, preferences }) => user.displayName === null || preferences.needsProfileReview,
+  );
+  if (isFirstRun) {
     return (
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="FirstRun" component={FirstRunScreen} />

@@ -1,14 +1,15 @@
-import { createPhoneSchema, nameSchema } from '@dinkbook/core';
+import { createPhoneSchema, nameSchema, type UserPayload } from '@dinkbook/core';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
 import { ContactCodeEntry } from '../components/account/ContactCodeEntry';
+import { DISPLAY_NAME_FIELD_PROPS } from '../components/account/displayNameFieldProps';
 import { AppText } from '../components/ui/AppText';
 import { Button, ButtonRow } from '../components/ui/Button';
 import { FormError } from '../components/ui/FormError';
-import { FormTextField, NAME_INPUT_PROPS } from '../components/ui/FormTextField';
+import { FormTextField } from '../components/ui/FormTextField';
 import { TabHeader } from '../components/ui/Header';
 import { layout } from '../components/ui/layout';
 import { Screen, ScrollBody } from '../components/ui/Screen';
@@ -28,9 +29,9 @@ export function FirstRunScreen() {
     displayName: string;
     phone: string;
   } | null>(null);
-  const saveProfile = useAction(actions.updateUser);
+
   const form = useForm({
-    defaultValues: { displayName: '', phone: null },
+    defaultValues: { displayName: user.displayName ?? '', phone: user.phone },
     resolver: yupResolver(
       object({
         displayName: nameSchema,
@@ -39,6 +40,12 @@ export function FirstRunScreen() {
     ),
   });
 
+  async function completeFirstRun(profile: UserPayload) {
+    await actions.updateUser(profile);
+    await actions.updatePreferences({ needsProfileReview: false });
+  }
+
+  const saveProfile = useAction(completeFirstRun);
   const submit = useFormSubmit(form, async ({ displayName, phone }) => {
     if (phone !== null && user.canVerifyPhone) {
       try {
@@ -51,7 +58,7 @@ export function FirstRunScreen() {
         });
       }
     }
-    await actions.updateUser({ displayName, phone });
+    await completeFirstRun({ displayName, phone });
   });
 
   if (unverifiedProfile) {
@@ -89,13 +96,8 @@ export function FirstRunScreen() {
       <ScrollBody>
         <AppText color="muted">What do they call you on court?</AppText>
         <FormTextField
-          {...NAME_INPUT_PROPS}
+          {...DISPLAY_NAME_FIELD_PROPS}
           control={form.control}
-          name="displayName"
-          label="Your name"
-          helpText="The people you play with see this."
-          autoComplete="given-name"
-          autoFocus
           onSubmitEditing={submit.run}
         />
         <FormTextField

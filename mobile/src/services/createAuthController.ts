@@ -77,7 +77,12 @@ export function createAuthController(adapters: ServiceAdapters): AuthController 
     const store = await openLocalStore(adapters.storage, user);
     store.setServerUser(user);
     const isNewAccount = user.displayName === null || hasNameFromApple;
-    if (isNewAccount) await store.updatePreferences({ showsArrivalNotice: true });
+    if (isNewAccount) {
+      await store.updatePreferences({
+        showsArrivalNotice: true,
+        needsProfileReview: hasNameFromApple,
+      });
+    }
     await saveSignIn(adapters, token, user);
     activateAccount(store, token);
   }

@@ -34,6 +34,8 @@ export interface Preferences {
   gameTarget: GameTarget;
   /** True from an account's first sign-in until the "sessions were waiting" notice is dismissed. */
   showsArrivalNotice: boolean;
+  /** True from a sign-up with a name from Apple until the user has confirmed that name. */
+  needsProfileReview: boolean;
 }
 
 /**

@@ -6,8 +6,6 @@ import { createCourtTables } from './migrations/002-courts';
 import { createPartnerTables } from './migrations/003-partners';
 import { createSessionTables } from './migrations/004-sessions';
 import { createSyncTables } from './migrations/005-sync';
-import { trackDeletedRecords } from './migrations/006-deleted-records';
-import { renameRegionColumn } from './migrations/007-region-aliases';
 import type { MigrationContext } from './migrations/migration';
 import { acquireAdvisoryLock, queryRows, type TransactionScope } from './queries';
 
@@ -18,8 +16,6 @@ const MIGRATIONS = [
   { name: '003-partners', up: createPartnerTables },
   { name: '004-sessions', up: createSessionTables },
   { name: '005-sync', up: createSyncTables },
-  { name: '006-deleted-records', up: trackDeletedRecords },
-  { name: '007-region-aliases', up: renameRegionColumn },
 ];
 
 /** Umzug's SequelizeStorage takes no transaction, so a crash could leave a migration unrecorded. */

@@ -13,6 +13,7 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
   async server({}, runTest) {
     const server = await startAppServer(process.env.WEB_EXPORT_DIRECTORY);
     await runTest(server);

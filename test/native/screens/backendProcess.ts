@@ -5,7 +5,7 @@ import { startMemoryBackend } from '../../memoryBackend';
 const backend = await startMemoryBackend();
 const alex = await signUpAlex(backend);
 await alex.saveFinishedRoundRobin();
-const { user, partners, personAliases, sessions } = await alex.pull();
+const { user, partners, personAliases, sessions } = await alex.pullHistory();
 
 process.on('message', (email: string) => process.send(backend.mail.getLatestCode(email)));
 process.on('disconnect', () => process.exit());

@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { object } from 'yup';
 
 import { useAdapters } from '../../context/appContexts';
+import { formatLinkableContactKinds } from '../../format/contacts';
 import { useUser } from '../../hooks/useAccountSelector';
 import { FormError } from '../ui/FormError';
 import { EMAIL_INPUT_PROPS, FormTextField, NAME_INPUT_PROPS } from '../ui/FormTextField';
@@ -27,7 +28,7 @@ interface PartnerFieldsProps {
 }
 
 export function PartnerFields({ form, autoFocus, onSubmit }: PartnerFieldsProps) {
-  const { canVerifyPhone } = useUser();
+  const contactKinds = formatLinkableContactKinds(useUser());
   const sharedProps = {
     control: form.control,
     autoComplete: 'off',
@@ -49,7 +50,7 @@ export function PartnerFields({ form, autoFocus, onSubmit }: PartnerFieldsProps)
         {...EMAIL_INPUT_PROPS}
         name="email"
         label="E-mail (optional)"
-        helpText={`Their ${canVerifyPhone ? 'e-mail or phone' : 'e-mail'} is what gets them the credit, even if they join later. Only you see it.`}
+        helpText={`Their ${contactKinds} is what gets them the credit, even if they join later. Only you see it.`}
       />
       <FormTextField {...sharedProps} name="phone" label="Phone (optional)" inputMode="tel" />
       <FormError control={form.control} />

@@ -6,8 +6,9 @@ import { object } from 'yup';
 import { useAccount } from '../../context/appContexts';
 import { useUser } from '../../hooks/useAccountSelector';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { DISPLAY_NAME_FIELD_PROPS } from '../account/displayNameFieldProps';
 import { Button } from '../ui/Button';
-import { FormTextField, NAME_INPUT_PROPS } from '../ui/FormTextField';
+import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
 import { useCloseSheet, useSheetDiscardGuard } from '../ui/useSheetState';
 
@@ -26,12 +27,8 @@ function NameForm() {
   return (
     <>
       <FormTextField
-        {...NAME_INPUT_PROPS}
+        {...DISPLAY_NAME_FIELD_PROPS}
         control={form.control}
-        name="displayName"
-        label="Your name"
-        helpText="The people you play with see this."
-        autoFocus
         onSubmitEditing={submit.run}
       />
       <Button label="Save" onPress={submit.run} />

@@ -14,7 +14,11 @@ import { WriteQueue } from './WriteQueue';
 const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
 const PREFERENCES_KEY = 'preferences';
-const DEFAULT_PREFERENCES: Preferences = { gameTarget: GAME_TARGETS[0], showsArrivalNotice: false };
+const DEFAULT_PREFERENCES: Preferences = {
+  gameTarget: GAME_TARGETS[0],
+  showsArrivalNotice: false,
+  needsProfileReview: false,
+};
 
 export interface LocalStore extends ReplaySource {
   view: AccountView;

@@ -19,7 +19,8 @@ export const createAccountTables: Migration = ({ context }) =>
 
     CREATE TABLE auth_tokens (
       token_hash text PRIMARY KEY,
-      user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      -- A token without a user identifies a device of a deleted account.
+      user_id uuid REFERENCES users ON DELETE SET NULL,
       created_at timestamptz NOT NULL
     );
     CREATE INDEX auth_tokens_user_id ON auth_tokens (user_id);

@@ -29,7 +29,7 @@ export const createCourtTables: Migration = ({ context }) =>
       source_ids text[] NOT NULL,
       has_generated_name boolean NOT NULL,
       locality text,
-      region_name text,
+      region_aliases text,
       name_key text COLLATE "C" NOT NULL,
       locality_key text COLLATE "C" NOT NULL,
       word_prefixes text[] COLLATE "C" NOT NULL,

@@ -26,7 +26,8 @@ export const createSyncTables: Migration = ({ context }) =>
     );
 
     CREATE TABLE tombstones (
-      table_name synced_table NOT NULL,
+      -- Not a synced_table, because courts get tombstones too.
+      table_name text NOT NULL,
       record_id uuid NOT NULL,
       PRIMARY KEY (record_id, table_name)
     );
