@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useAdapters } from '../../context/appContexts';
+import { formatDuration } from '../../format/dates';
 import { joinDetails } from '../../format/text';
 import { useUser } from '../../hooks/useAccountSelector';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -98,7 +99,7 @@ export function SessionForm({
             detail={joinDetails(
               template.court.courtText,
               template.partnerNames.join(', '),
-              `${template.durationMin} min`,
+              formatDuration(template.durationMin),
             )}
             onPress={() => applyTemplate(template)}
           />
