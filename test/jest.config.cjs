@@ -37,4 +37,9 @@ function createProject(platform) {
 }
 
 // A file named *.test.ios.ts or *.test.android.ts runs on that platform alone.
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
+};

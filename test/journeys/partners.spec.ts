@@ -4,6 +4,7 @@ import { signUpAlex, signUpDana } from './accounts';
 import {
   addPartnerInPlace,
   answerDialog,
+  chooseMenuItem,
   getButton,
   getField,
   getSessionCards,
@@ -87,6 +88,20 @@ test.describe('Partners', () => {
       await expect(getSessionCards(page)).toHaveAccessibleName(/with Former partner/);
     });
   }
+});
+
+test('a partner editor opened above another shows its own partner', async ({
+  server,
+  openDevice,
+}) => {
+  const alex = await signUpAlex(server);
+  await alex.saveFinishedRoundRobin();
+  const { page } = await openDevice({ account: alex });
+  await openProfileRow(page, 'Partners');
+  for (const name of [/^Dana/, 'See stats', /^Round robin: /, '2 Marco'])
+    await tapButton(page, name);
+  await chooseMenuItem(page, /^Edit partner/);
+  await expect(getField(page, 'Name')).toHaveValue('Marco');
 });
 
 test.describe('worked case 13: a partner name that another device added first', () => {

@@ -108,10 +108,7 @@ test('a session logged offline counts at once', async ({ server, openDevice }) =
   await expect(getPersonRows(page).first()).toHaveAccessibleName('1 Priya 6 sessions');
 });
 
-test('“See all” sorts by a record, and finds a name typed without its accent', async ({
-  server,
-  openDevice,
-}) => {
+test('“See all” sorts by a record', async ({ server, openDevice }) => {
   const { page } = await openDevice({ account: await signUpRegularPlayer(server) });
 
   await openPeople(page);
@@ -119,15 +116,17 @@ test('“See all” sorts by a record, and finds a name typed without its accent
   await expect(getPersonRows(page).first()).toHaveAccessibleName(
     '1 Dana 10 sets 10–0 · you won 100%',
   );
+});
 
+test('“See all” finds a name typed without its accent', async ({ server, openDevice }) => {
+  const { page } = await openDevice({ account: await signUpRegularPlayer(server) });
+
+  await openPeople(page);
   await getField(page, 'Search people').fill(' zoe');
   await expectPersonRows(page, ['Zoë 0 sets']);
 });
 
-test('a Person shows the records and sessions, and starts a session with them', async ({
-  server,
-  openDevice,
-}) => {
+test('a Person shows the records and sessions', async ({ server, openDevice }) => {
   const { page } = await openDevice({ account: await signUpRegularPlayer(server) });
 
   await openTab(page, 'Stats');
@@ -139,7 +138,13 @@ test('a Person shows the records and sessions, and starts a session with them', 
   await expect(getGroup(page, 'Won 11 to 7')).toHaveCount(5);
   await expect(getGroup(page, 'Usual court: Riverside Park')).toBeVisible();
   await expect(getSessionCards(page)).toHaveCount(5);
+});
 
+test('a Person starts a session with them picked', async ({ server, openDevice }) => {
+  const { page } = await openDevice({ account: await signUpRegularPlayer(server) });
+
+  await openTab(page, 'Stats');
+  await getPersonRow(page, 'Marco 5 sessions').click();
   await tapButton(page, 'Log session with Marco');
   await expect(page.getByRole('checkbox', { name: 'Marco', exact: true })).toBeChecked();
 });

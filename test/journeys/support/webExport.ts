@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { text as readText } from 'node:stream/consumers';
 
@@ -15,7 +16,15 @@ export interface WebExport {
 const DEV_CACHE_DIRECTORY = path.join(import.meta.dirname, '../../../dev/.cache');
 
 async function exportWebApp(outputDirectory: string): Promise<void> {
-  const cli = spawnExpoCli(['export', '--platform', 'web', '--output-dir', outputDirectory]);
+  const cli = spawnExpoCli([
+    'export',
+    '--platform',
+    'web',
+    '--output-dir',
+    outputDirectory,
+    '--max-workers',
+    String(availableParallelism()),
+  ]);
   const [[exitCode], stdout, stderr] = await Promise.all([
     once(cli, 'exit'),
     readText(cli.stdout),
